@@ -1,0 +1,5 @@
+export * from './classification.js';
+export * from './eventSpans.js';
+export * from './notes.js';
+export * from './occurrenceChanges.js';
+export * from './planUndo.js';

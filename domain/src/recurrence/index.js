@@ -1,0 +1,3 @@
+export * from './expandEvents.js';
+export * from './rule.js';
+export * from './series.js';
