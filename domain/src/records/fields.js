@@ -58,7 +58,8 @@ export const breakMinutesSchema = z.int().min(0).max(MAX_BREAK_MINUTES);
 /** Normalizes to millisecond precision, so that instants compare correctly as strings. */
 export const instantSchema = z.iso
   .datetime({ abort: true })
-  .overwrite((text) => new Date(text).toISOString());
+  .overwrite((text) => new Date(text).toISOString())
+  .refine((text) => text >= '0001', 'must be in the year 1 or later');
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 export const displayNameSchema = z.string().trim().pipe(nameSchema);

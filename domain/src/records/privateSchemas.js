@@ -14,11 +14,15 @@ import {
 export const FLOWS = ['none', 'spotting', 'light', 'medium', 'heavy'];
 export const MOODS = ['calm', 'happy', 'energetic', 'tired', 'irritable', 'anxious', 'low'];
 
-/** `id` is the event's id, or `<eventId>:<date>` for a note on one occurrence of a series. */
+/**
+ * `id` is the event's id, or `<eventId>:<date>` for a note on one occurrence of a series.
+ * `isImported` marks text from a roster file, which a later import may replace.
+ */
 const noteSchema = z.object({
   id: z.string().regex(/^[\w-]{1,64}(:\d{4}-\d{2}-\d{2})?$/),
   updatedAt: instantSchema,
   text: noteTextSchema,
+  isImported: z.boolean().optional(),
 });
 
 /** `id` equals `date`, which allows one log per date. */
