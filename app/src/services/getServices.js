@@ -1,0 +1,18 @@
+import { randomUUID } from 'expo-crypto';
+
+import { createSession } from './session/createSession.js';
+import { createSyncService } from './sync/createSyncService.js';
+
+const servicesByAdapters = new WeakMap();
+
+function createServices(adapters) {
+  const session = createSession({ ...adapters, createId: randomUUID });
+  const sync = createSyncService(session);
+  return { adapters, session, sync };
+}
+
+/** The screens and the background task share one instance, so that a store has a single writer. */
+export function getServices(adapters) {
+  if (!servicesByAdapters.has(adapters)) servicesByAdapters.set(adapters, createServices(adapters));
+  return servicesByAdapters.get(adapters);
+}
