@@ -112,7 +112,7 @@ export default defineConfig([
     },
   },
   restrictImports(['app/**'], [...LARGE_PACKAGE_ROOTS, ...DEVICE_MODULES]),
-  restrictImports(['app/src/adapters/**'], LARGE_PACKAGE_ROOTS),
+  restrictImports(['app/index.js', 'app/src/adapters/**'], LARGE_PACKAGE_ROOTS),
   restrictImports(
     ['app/src/services/**', 'domain/**'],
     [...LARGE_PACKAGE_ROOTS, ...DEVICE_MODULES, ...REACT_MODULES],

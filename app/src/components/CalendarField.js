@@ -1,0 +1,37 @@
+import { useTheme } from 'react-native-paper';
+
+import { getAccentColor } from '../constants/colors.js';
+import { useRecords } from '../contexts/StoreContext.js';
+import { useActiveOutgoingShares } from '../hooks/useShares.js';
+import { t } from '../i18n/index.js';
+import { IconTile } from './IconTile.js';
+import { SelectRow } from './SelectRow.js';
+
+/** A row that chooses a calendar id and says who can see that calendar. */
+export function CalendarField({ value, onChange }) {
+  const theme = useTheme();
+  const calendars = useRecords('calendars');
+  const shares = useActiveOutgoingShares();
+
+  function describeAudience(calendarId) {
+    const count = shares.filter((share) => share.calendarId === calendarId).length;
+    return t('common.calendarField.audience', { count });
+  }
+
+  return (
+    <SelectRow
+      icon="calendar-outline"
+      title={t('common.calendarField.label')}
+      subtitle={describeAudience(value)}
+      placeholder={t('common.calendarField.deleted')}
+      value={value}
+      onChange={onChange}
+      options={calendars.map(({ id, name, color }) => ({
+        value: id,
+        title: name,
+        subtitle: describeAudience(id),
+        left: <IconTile icon="calendar" color={getAccentColor(theme, color)} />,
+      }))}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { CONTROL_MAX_FONT_SCALE, SPACING } from '../constants/tokens.js';
+import { t } from '../i18n/index.js';
+import { IconButton } from './IconButton.js';
+
+const EXIT_ICONS = { back: 'arrow-left', close: 'close' };
+
+/** `exit` is `back` for details and `close` for editors; a tab has none. `children` are the actions. */
+export function ScreenHeader({ title, exit, children }) {
+  const navigation = useNavigation();
+
+  return (
+    <View style={[styles.header, exit && styles.headerWithExit]}>
+      {exit && (
+        <IconButton icon={EXIT_ICONS[exit]} label={t(`common.${exit}`)} onPress={() => navigation.goBack()} />
+      )}
+      <Text
+        role="heading"
+        variant={exit ? 'titleLarge' : 'headlineMedium'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.lg },
+  headerWithExit: { paddingLeft: SPACING.xs },
+  title: { flex: 1, marginRight: SPACING.xs },
+});

@@ -1,0 +1,13 @@
+import { createContext, useContext } from 'react';
+
+export const FeedbackContext = createContext(null);
+
+/**
+ * Returns:
+ * - `showSnackbar({ message, action? })`, where `action` is `{ label, onPress }`.
+ * - `showDialog({ title, message?, actions, cancelLabel? })`, where an action is
+ *   `{ label, value, isDestructive? }`. It resolves to the chosen `value`, or `null` when cancelled.
+ */
+export function useFeedback() {
+  return useContext(FeedbackContext);
+}

@@ -1,0 +1,28 @@
+// The entry point of the browser preview: the real app, with fakes for what a browser lacks.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+
+import { App } from '../app/App.js';
+import { createFakeTokenStorage } from './fakes/createFakeTokenStorage.js';
+import { browserAppearance } from './preview/browserAppearance.js';
+import { BrowserDateTimeField } from './preview/BrowserDateTimeField.js';
+import { browserFileGateway } from './preview/browserFileGateway.js';
+import { createBrowserNetworkStatus } from './preview/createBrowserNetworkStatus.js';
+
+const adapters = {
+  // Browser tests start the API on a free port, and pass its address through `localStorage`.
+  apiUrl: localStorage.getItem('preview/apiUrl') ?? process.env.EXPO_PUBLIC_API_URL,
+  appearance: browserAppearance,
+  DateTimeField: BrowserDateTimeField,
+  fetch,
+  fileGateway: browserFileGateway,
+  keyValueStorage: AsyncStorage,
+  networkStatus: createBrowserNetworkStatus(),
+  tokenStorage: createFakeTokenStorage(AsyncStorage),
+};
+
+function Root() {
+  return <App adapters={adapters} />;
+}
+
+registerRootComponent(Root);
