@@ -1,0 +1,26 @@
+// These packages publish JSX, Flow or ES modules, so Jest must transform them.
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+];
+
+function createProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/app', '<rootDir>/test/acceptance'],
+    testMatch: ['**/*.test.js'],
+    setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/app/setup.js'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+      '/node_modules/react-native-worklets/plugin/',
+    ],
+  };
+}
+
+export default { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };

@@ -1,0 +1,28 @@
+import { DateTimeField } from '../../app/src/adapters/DateTimeField.js';
+import { createObservable } from '../../app/src/services/createObservable.js';
+import { createFakeFileGateway } from '../../dev/fakes/createFakeFileGateway.js';
+import { createFakeTokenStorage } from '../../dev/fakes/createFakeTokenStorage.js';
+
+export const API_URL = 'https://api.test';
+
+/** Requests fail without `fakeApi`, and after `networkStatus.updateState({ isOnline: false })`. */
+export function createTestAdapters({ keyValueStorage, fakeApi }) {
+  const networkStatus = createObservable({ isOnline: true });
+
+  async function fetchFromFakeApi(url, init) {
+    if (!fakeApi || !networkStatus.getState().isOnline)
+      throw new Error('fetch failed: the network is unreachable');
+    return fakeApi.fetch(url, init);
+  }
+
+  return {
+    apiUrl: API_URL,
+    appearance: { setColorScheme: jest.fn() },
+    DateTimeField,
+    fetch: fetchFromFakeApi,
+    fileGateway: createFakeFileGateway(),
+    keyValueStorage,
+    networkStatus,
+    tokenStorage: createFakeTokenStorage(keyValueStorage),
+  };
+}

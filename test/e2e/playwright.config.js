@@ -1,0 +1,3 @@
+import { baseConfig } from '../browser/baseConfig.js';
+
+export default baseConfig;

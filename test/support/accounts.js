@@ -1,0 +1,18 @@
+// Sets up accounts and shares through the API. `server` is `{ fetch, apiUrl }`, real or fake.
+import { createApiClient } from '../../app/src/services/api/createApiClient.js';
+
+export const PASSWORD = 'correct horse battery';
+
+/** Resolves to the registration response, plus `api`, the account's authenticated client. */
+export async function registerAccount(
+  server,
+  displayName,
+  email = `${displayName.toLowerCase()}@example.com`,
+) {
+  const account = await createApiClient(server).request('POST', '/auth/register', {
+    email,
+    password: PASSWORD,
+    displayName,
+  });
+  return { ...account, api: createApiClient({ ...server, token: account.token }) };
+}
