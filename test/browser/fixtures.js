@@ -6,6 +6,7 @@ import { registerAccount } from '../support/accounts.js';
 import { NOW } from '../support/clock.js';
 import { createDeviceStorage } from '../support/deviceStorage.js';
 import { createLabelPattern } from '../support/labels.js';
+import { offsetClock } from './offsetClock.js';
 
 /** Returns an unused address, because all tests of a run share one database. */
 export function createUniqueEmail(displayName) {
@@ -35,14 +36,14 @@ export async function pressControls(page, ...labels) {
 
 export const test = baseTest.extend({
   /**
-   * `openApp({ account?, records?, storageValues? })` opens the preview on a new device and returns
+   * `openApp({ account?, records?, storageValues?, now? })` opens the preview on a new device and returns
    * its page. `storageValues: {}` is a first launch. An uncaught page error fails the test.
    */
   openApp: async ({ browser }, provideFixture) => {
     const contexts = [];
     const pageErrors = [];
 
-    await provideFixture(async ({ account, records, storageValues } = {}) => {
+    await provideFixture(async ({ account, records, storageValues, now = NOW } = {}) => {
       const values = storageValues ?? (await createDeviceStorage({ account, records })).getValues();
       const localStorage = Object.entries({ ...values, 'preview/apiUrl': process.env.TEST_API_URL }).map(
         ([name, value]) => ({ name, value }),
@@ -52,7 +53,7 @@ export const test = baseTest.extend({
         storageState: { cookies: [], origins: [{ origin: process.env.TEST_PREVIEW_URL, localStorage }] },
       });
       contexts.push(context);
-      await context.clock.install({ time: NOW });
+      await context.addInitScript(offsetClock, now - Date.now());
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error.stack));
       await page.goto(process.env.TEST_PREVIEW_URL);

@@ -28,7 +28,7 @@ export function Chip({ label, icon, iconColor, color, isSelected = false, role =
       style={({ pressed }) => [styles.touchTarget, pressed && styles.pressed]}
       {...props}
     >
-      <View style={[styles.chip, surfaceStyle]}>
+      <View style={[styles.chip, icon && styles.chipWithIcon, surfaceStyle]}>
         {icon && <Icon source={icon} size={18} color={iconColor ?? accentColor} />}
         <Text
           variant="labelLarge"
@@ -68,14 +68,15 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
+    gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
   },
+  chipWithIcon: { paddingLeft: SPACING.sm, paddingRight: 10 },
   label: { flexShrink: 1 },
   unselectedLabel: { fontFamily: FONT_FAMILIES.medium },
   wrappingGroup: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   scrollingGroup: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
-  scrollingContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  scrollingContent: { gap: 6, paddingHorizontal: SPACING.lg },
 });

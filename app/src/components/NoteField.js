@@ -23,6 +23,7 @@ export function NoteField({ control, name }) {
         <TextInput
           ref={ref}
           multiline
+          rows={value ? undefined : 1}
           aria-label={t('common.note.label')}
           placeholder={t('common.note.placeholder')}
           placeholderTextColor={colors.onSurfaceVariant}
@@ -46,14 +47,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.md,
+    paddingBottom: SPACING.lg,
   },
   texts: { flex: 1 },
   input: {
     minHeight: MIN_TOUCH_SIZE,
     maxHeight: 180,
     padding: 0,
-    paddingTop: SPACING.md,
+    paddingTop: SPACING.lg,
     textAlignVertical: 'top',
     outlineWidth: 0,
     outlineStyle: 'solid',
