@@ -5,7 +5,7 @@ import { createServer } from 'node:http';
  * Listens without a request handler. The API and the identity provider are each configured with the
  * other's address, and with port 0 an address is known only after listening.
  */
-export async function startHttpServer({ host, port, publicHost }) {
+export async function startHttpServer({ host, port, publicHost = host }) {
   const httpServer = createServer().listen(port, host);
   await once(httpServer, 'listening');
 

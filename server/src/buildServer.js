@@ -1,5 +1,4 @@
 import { MAX_BODY_BYTES } from '@daymoon/domain';
-import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
@@ -15,6 +14,7 @@ import { registerHealthRoute } from './http/healthRoute.js';
 import { registerJsonParser } from './http/jsonParser.js';
 import { LOG_SERIALIZERS } from './http/logSerializers.js';
 import { createRateLimiters } from './http/rateLimiters.js';
+import { registerResponseHeaders } from './http/responseHeaders.js';
 import { registerShareRoutes } from './shares/shareRoutes.js';
 import { registerSyncRoutes } from './sync/syncRoutes.js';
 
@@ -42,7 +42,7 @@ export async function buildServer(config) {
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleUnknownRoute);
-  server.register(helmet);
+  registerResponseHeaders(server);
   registerJsonParser(server);
   requireAuthentication(server, pool);
 

@@ -4,7 +4,12 @@ import { parseConfig } from './config.js';
 try {
   const config = parseConfig(process.env);
   const server = await buildServer(config);
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => server.close());
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => {
+      server.log.info({ signal }, 'shutting down');
+      server.close();
+    });
+  }
   await server.listen({ host: config.host, port: config.port });
 } catch (error) {
   console.error(`Server startup failed: ${error.message}`);
