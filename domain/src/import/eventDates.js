@@ -1,0 +1,20 @@
+import { getSeries } from '../recurrence/series.js';
+import { fromEpochDay } from '../time/dates.js';
+import { getZonedDate } from '../time/zones.js';
+
+/** Returns the date of `event.start` in the event's zone. */
+export function getStartDate({ allDay, start, tz }) {
+  return allDay ? start : getZonedDate(Date.parse(start), tz);
+}
+
+/** Returns the last date on which an occurrence of `event` can start. */
+export function getLastDate(event) {
+  return event.recurrence ? fromEpochDay(getSeries(event).lastDay) : getStartDate(event);
+}
+
+/** Returns `YYYY-MM-DD`, or `null` if the calendar has no such day. `month` is 1 to 12. */
+export function createDate(year, month, day) {
+  const date = new Date(Date.UTC(year, month - 1, day));
+  const isValid = date.getUTCFullYear() === year && date.getUTCMonth() === month - 1;
+  return isValid ? getZonedDate(date.getTime(), 'UTC') : null;
+}

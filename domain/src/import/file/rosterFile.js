@@ -1,0 +1,69 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import isUtf8 from 'isutf8';
+
+import { assertFileSize, ImportError } from '../errors.js';
+import { isIcsText } from '../ics/components.js';
+import { parseIcsInSteps } from '../ics/parseIcs.js';
+import { parseSheetsInSteps } from '../table/parseRosterTable.js';
+import { splitCsv } from '../table/splitCsv.js';
+import { readXlsxSheets } from './readXlsxSheets.js';
+
+const SIGNATURE_LENGTH = 16;
+
+const SIGNATURES_BY_FILE_KIND = {
+  archive: /^PK\x03\x04/,
+  pdf: /^%PDF/,
+  image: /^(\x89PNG|\xFF\xD8\xFF|GIF8|RIFF.{4}WEBP|.{4}ftyp(hei|mif|avif))/s,
+  legacyOffice: /^\xD0\xCF\x11\xE0/,
+  document: /^{\\rtf/,
+  markup: /^(\xEF\xBB\xBF)?\s*<(\?xml|!doctype|html|table)/i,
+  json: /^\s*(\[\s*)?{\s*"/,
+  contact: /^BEGIN:VCARD/i,
+};
+
+const ARCHIVE_KINDS_BY_EXTENSION = new Map([
+  ['docx', 'document'],
+  ['odt', 'document'],
+  ['pages', 'document'],
+  ['numbers', 'otherSpreadsheet'],
+  ['ods', 'otherSpreadsheet'],
+  ['xlsb', 'otherSpreadsheet'],
+]);
+
+function createFileKindError(fileKind) {
+  const message = `file must be ICS, CSV, TSV or XLSX; received kind "${fileKind}"`;
+  return new ImportError('unsupportedFile', message, { details: { fileKind } });
+}
+
+/**
+ * Returns the content of `{ name, bytes }` as `{ icsText }` or `{ sheets }`. The content decides the
+ * format, whatever the file's name. Throws an `ImportError` that names any other kind of file.
+ */
+export async function decodeRosterFile({ name, bytes }) {
+  assertFileSize(bytes.length);
+  const signature = String.fromCharCode(...bytes.subarray(0, SIGNATURE_LENGTH));
+  const fileKind = Object.keys(SIGNATURES_BY_FILE_KIND).find((kind) =>
+    SIGNATURES_BY_FILE_KIND[kind].test(signature),
+  );
+  if (fileKind === 'archive') {
+    const sheets = await readXlsxSheets(bytes);
+    if (sheets) return { sheets };
+    throw createFileKindError(
+      ARCHIVE_KINDS_BY_EXTENSION.get(name.toLowerCase().split('.').at(-1)) ?? fileKind,
+    );
+  }
+  if (fileKind) throw createFileKindError(fileKind);
+
+  // A byte order mark takes precedence over the encoding named here.
+  const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
+  if (isIcsText(text)) return { icsText: text };
+  if (text.includes('\0')) throw createFileKindError('binary');
+  return { sheets: [{ name: '', rows: splitCsv(text) }] };
+}
+
+/** Returns a generator that yields its progress, from 0 to 1, and returns the roster in `content`. */
+export function parseRosterInSteps(content, options) {
+  return content.sheets
+    ? parseSheetsInSteps(content.sheets, options)
+    : parseIcsInSteps(content.icsText, options);
+}

@@ -1,0 +1,173 @@
+// Turns the shift records of a list or a grid into events. A record has a `rowNumber`, a `date`, and
+// any of the fields of `RECORD_DEFAULTS`.
+import { millisecondsInDay, millisecondsInMinute, minutesInDay } from 'date-fns/constants';
+
+import { MAX_BREAK_MINUTES } from '../../records/fields.js';
+import { addDaysToDate } from '../../time/dates.js';
+import { convertWallInterval, convertWallToInstantMs, toWallMs } from '../../time/zones.js';
+import { createTimeOffFields, findAbsenceKind } from '../absenceLabels.js';
+import { EntryError } from '../errors.js';
+import { findIanaTimeZone, findWindowsTimeZone, resolveUnknownTimeZone } from '../timeZoneNames.js';
+import { resolveCode } from './resolveCode.js';
+import { is24HourTime, resolveTimeRange } from './resolveTimeRange.js';
+import { parseDurationMinutes, parseTime, parseTimeRanges } from './timeCells.js';
+
+/** `shiftText` holds a code or time ranges. An offset is set when a date-time names its UTC offset. */
+const RECORD_DEFAULTS = {
+  endDate: null,
+  startText: '',
+  endText: '',
+  startOffsetMs: undefined,
+  endOffsetMs: undefined,
+  shiftText: '',
+  durationText: '',
+  durationUnit: undefined,
+  breakText: '',
+  breakUnit: undefined,
+  title: '',
+  noteText: '',
+  timeZoneName: '',
+  isAllDay: false,
+  isCancelled: false,
+  isGridCell: false,
+};
+
+const TIME_OFF_TITLES = { vacation: 'Vacation', sick: 'Sick day' };
+
+/** Adds `ranges`, each `{ start, end }` of clock times, and the `label` that stands beside them. */
+function parseRecordTimes(partialRecord) {
+  const record = { ...RECORD_DEFAULTS, ...partialRecord };
+  const [start, end] = [record.startText, record.endText].map(parseTime);
+  const times =
+    start && end
+      ? { ranges: [{ start, end }], label: '' }
+      : parseTimeRanges(record.shiftText || record.startText);
+  return Object.assign(record, times);
+}
+
+function getTimeZone({ timeZoneName }, context) {
+  if (!timeZoneName) return context.timeZone;
+  return (
+    findIanaTimeZone(timeZoneName) ??
+    findWindowsTimeZone(timeZoneName) ??
+    resolveUnknownTimeZone(timeZoneName, context)
+  );
+}
+
+function getBreakMinutes({ breakText, breakUnit }) {
+  if (!breakText) return null;
+  const breakMinutes = parseDurationMinutes(breakText, breakUnit);
+  if (breakMinutes === null || breakMinutes > MAX_BREAK_MINUTES)
+    throw new EntryError('invalidBreak', breakText);
+  return breakMinutes;
+}
+
+/** An end at or before the start is on the next day, also if the record repeats the start date. */
+function getInterval(record, { startTime, endTime }, timeZone) {
+  const { date, startOffsetMs, endOffsetMs = startOffsetMs } = record;
+  const endDate = record.endDate ?? date;
+  const wallStartMs = toWallMs(date, startTime);
+  const wallEndMs =
+    toWallMs(endDate, endTime) + (endDate === date && endTime <= startTime ? millisecondsInDay : 0);
+  if (wallEndMs < wallStartMs) throw new EntryError('endBeforeStart');
+  return startOffsetMs === undefined
+    ? convertWallInterval(wallStartMs, wallEndMs, timeZone)
+    : { startMs: wallStartMs - startOffsetMs, endMs: wallEndMs - endOffsetMs };
+}
+
+/** `getZonedInterval` takes the record's zone and returns `{ startMs, endMs }`. */
+function addTimedEvent(record, getZonedInterval, fields, context) {
+  const timeZone = getTimeZone(record, context);
+  const interval = getZonedInterval(timeZone);
+  const breakMinutes = getBreakMinutes(record) ?? fields.breakMinutes ?? null;
+  context.builder.addInterval(
+    interval,
+    { ...fields, breakMinutes, allDay: false, tz: timeZone === 'UTC' ? context.timeZone : timeZone },
+    { identity: `start:${interval.startMs}`, noteText: record.noteText },
+  );
+}
+
+/** The end date is the last day, except that calendar programs write the following midnight. */
+function addAllDayEvent({ date, endDate, endText, noteText }, fields, { builder, timeZone }) {
+  const isEndExclusive = endDate > date && parseTime(endText)?.minuteOfDay === 0;
+  const exclusiveEndDate = isEndExclusive ? endDate : addDaysToDate(endDate ?? date, 1);
+  if (exclusiveEndDate <= date) throw new EntryError('endBeforeStart');
+  builder.addInterval(
+    { startMs: Date.parse(date), endMs: Date.parse(exclusiveEndDate) },
+    { ...fields, allDay: true, tz: timeZone },
+    { identity: `date:${date}`, noteText },
+  );
+}
+
+/** `meaning` is a result of `resolveCode`. A grid's days off are too many to list as skipped. */
+function addCodedEvent(record, { value, shiftTemplate }, context) {
+  if (shiftTemplate) {
+    const { id: shiftTemplateId, label: title, breakMinutes } = shiftTemplate;
+    const getZonedInterval = (timeZone) => getInterval(record, shiftTemplate, timeZone);
+    addTimedEvent(record, getZonedInterval, { title, breakMinutes, shiftTemplateId }, context);
+  } else if (value === 'allDay') {
+    addAllDayEvent(record, { title: record.title || record.shiftText }, context);
+  } else if (value !== 'off') {
+    addAllDayEvent(record, { title: TIME_OFF_TITLES[value], ...createTimeOffFields(value) }, context);
+  } else if (!record.isGridCell) {
+    throw new EntryError('dayOff');
+  }
+}
+
+function addRangeEvent(record, range, context) {
+  const times = resolveTimeRange(range, context);
+  // A start at 24:00 is the end of its date.
+  const date = range.start.minuteOfDay === minutesInDay ? addDaysToDate(record.date, 1) : record.date;
+  const getZonedInterval = (timeZone) => getInterval({ ...record, date }, times, timeZone);
+  addTimedEvent(record, getZonedInterval, { title: record.title || record.label }, context);
+}
+
+function addDurationEvent(record, context) {
+  const durationMinutes = parseDurationMinutes(record.durationText, record.durationUnit ?? 'hours');
+  if (durationMinutes === null) throw new EntryError('invalidTime', record.durationText);
+  const wallStartMs =
+    Date.parse(record.date) + parseTime(record.startText).minuteOfDay * millisecondsInMinute;
+  function getZonedInterval(timeZone) {
+    const startMs = convertWallToInstantMs(wallStartMs, timeZone);
+    return { startMs, endMs: startMs + durationMinutes * millisecondsInMinute };
+  }
+  addTimedEvent(record, getZonedInterval, { title: record.title }, context);
+}
+
+function addShiftRecord(record, context) {
+  const { title, shiftText, startText, endText, ranges } = record;
+  if (record.isCancelled) throw new EntryError('cancelled');
+  // Beside times, a dash in the title cell means "no title" and not "day off".
+  const labels = ranges.length > 0 ? [title.replace(/^\W+$/, '')] : [title, startText];
+  const absenceKind = labels.map(findAbsenceKind).find(Boolean);
+
+  if (absenceKind || record.isAllDay) {
+    addCodedEvent(record, { value: absenceKind ?? 'allDay' }, context);
+  } else if (ranges.length > 0) {
+    for (const range of ranges) addRangeEvent(record, range, context);
+  } else if (record.durationText && parseTime(startText)) {
+    addDurationEvent(record, context);
+  } else if (shiftText && !/\d[:.]\d\d|\d{4}/.test(shiftText)) {
+    const meaning = resolveCode(shiftText, context);
+    if (meaning) addCodedEvent(record, meaning, context);
+  } else {
+    const invalidText = shiftText || [startText, endText].find((text) => text && !parseTime(text));
+    if (invalidText) throw new EntryError('invalidTime', invalidText);
+    if (!record.isGridCell) throw new EntryError('missingTime');
+  }
+}
+
+/** Adds `partialRecords` to `context.builder`, and yields the progress, from 0 to 1, after each. */
+export function* addShiftRecords(partialRecords, context) {
+  const records = partialRecords.map(parseRecordTimes);
+  const uses24HourClock = records.some(({ ranges }) =>
+    ranges.some(({ start, end }) => is24HourTime(start) || is24HourTime(end)),
+  );
+  const recordContext = { ...context, uses24HourClock };
+  for (const [index, record] of records.entries()) {
+    const { rowNumber, title, date } = record;
+    context.builder.includeDate(date);
+    context.builder.readOrSkip({ rowNumber, title, date }, () => addShiftRecord(record, recordContext));
+    yield index / records.length;
+  }
+}

@@ -1,0 +1,59 @@
+import { assertFileSize, ImportError } from '../errors.js';
+import { createParseContext } from '../parseContext.js';
+import { RosterBuilder } from '../rosterBuilder.js';
+import { runToCompletion } from '../runToCompletion.js';
+import { addShiftRecords } from './addShiftRecords.js';
+import { readGrid } from './gridLayout.js';
+import { readList } from './listLayout.js';
+import { splitCsv } from './splitCsv.js';
+import { cleanCell } from './text.js';
+
+// While the person or a column is undecided, this many records are read to collect further questions.
+const PROVISIONAL_RECORD_COUNT = 1000;
+
+function normalizeSheet({ name, rows }) {
+  const numberedRows = rows.map((cells, index) => ({ rowNumber: index + 1, cells: cells.map(cleanCell) }));
+  return { name, rows: numberedRows.filter(({ cells }) => cells.some(Boolean)) };
+}
+
+/** Returns the only sheet with content, or the chosen one; `undefined` until there is an answer. */
+function selectSheet(sheets, questionnaire) {
+  const usedSheets = sheets.filter(({ rows }) => rows.some((cells) => cells.some((cell) => cell.trim())));
+  if (usedSheets.length === 0) throw new ImportError('emptyFile', 'file must contain at least one cell');
+  if (usedSheets.length === 1) return usedSheets[0];
+  const options = usedSheets.map(({ name }) => ({ value: name, label: name }));
+  const answer = questionnaire.askQuestion({ id: 'sheet', kind: 'sheet', options });
+  return usedSheets.find(({ name }) => name === answer);
+}
+
+/**
+ * Reads `sheets`, each `{ name, rows }` with rows of cell texts, into a roster. It yields its progress,
+ * from 0 to 1. While the roster has ambiguities, it has no events.
+ */
+export function* parseSheetsInSteps(sheets, options) {
+  const context = createParseContext(options);
+  const { builder, questionnaire } = context;
+  const isAmbiguous = () => questionnaire.listAmbiguities().length > 0;
+
+  const selectedSheet = selectSheet(sheets, questionnaire);
+  if (selectedSheet) {
+    const sheet = normalizeSheet(selectedSheet);
+    yield 0;
+    const records = readGrid(sheet, context) ?? readList(sheet, context);
+    if (!records) throw new ImportError('noRoster', 'table must have a column or a row of dates');
+    yield 0;
+    yield* addShiftRecords(isAmbiguous() ? records.slice(0, PROVISIONAL_RECORD_COUNT) : records, context);
+  }
+  const roster = (isAmbiguous() ? new RosterBuilder() : builder).buildRoster(questionnaire);
+  roster.skippedEntries.sort((first, second) => first.rowNumber - second.rowNumber);
+  return roster;
+}
+
+/**
+ * Reads CSV or TSV text into a roster (see rosterBuilder.js). `options` is
+ * `{ timeZone, today?, answers?, shiftTemplates? }`. Throws an `ImportError` if the whole file is rejected.
+ */
+export function parseRosterCsv(text, options) {
+  assertFileSize(text.length);
+  return runToCompletion(parseSheetsInSteps([{ name: '', rows: splitCsv(text) }], options));
+}

@@ -1,0 +1,143 @@
+// Assigns the columns of a table with one row per shift, by header wording first and content second.
+import { getCellKind } from './cellKinds.js';
+import { getHeaderRole } from './headerRoles.js';
+
+const MAX_COLUMN_COUNT = 200;
+const SAMPLE_SIZE = 40;
+const EXAMPLE_COUNT = 3;
+const NO_COLUMN = 'none';
+
+function describeColumns(headerCells, rows) {
+  const columnCount = rows.reduce((count, { cells }) => Math.max(count, cells.length), 0);
+  return Array.from({ length: Math.min(columnCount, MAX_COLUMN_COUNT) }, (_, index) => {
+    const samples = new Set();
+    for (const { cells } of rows) {
+      if (cells[index]) samples.add(cells[index]);
+      if (samples.size === SAMPLE_SIZE) break;
+    }
+    const header = headerCells[index] ?? '';
+    const kinds = new Set([...samples].map(getCellKind));
+    return { index, header, role: getHeaderRole(header), samples: [...samples], kinds };
+  }).filter(({ samples }) => samples.length > 0);
+}
+
+/** Returns `takeColumn`, which assigns each column at most once. */
+function createColumnPool(columns, layoutKey, questionnaire) {
+  const freeColumns = new Set(columns);
+
+  function askForColumn(role, candidates, isOptional) {
+    const options = candidates.map(({ index, header, samples }) => ({
+      value: index,
+      label: header,
+      examples: samples.slice(0, EXAMPLE_COUNT),
+    }));
+    if (isOptional) options.push({ value: NO_COLUMN });
+    const answer = questionnaire.askQuestion({
+      id: `column:${role}:${layoutKey}`,
+      kind: 'column',
+      role,
+      options,
+    });
+    return answer === undefined ? candidates[0] : candidates.find(({ index }) => index === answer);
+  }
+
+  /**
+   * Takes a column that passes the first of `filters` that any column passes. `ask` is `ifSeveral`,
+   * `never` to take the leftmost one, or `always` to let the user also choose none.
+   */
+  return function takeColumn(role, filters, ask = 'ifSeveral') {
+    const candidates = filters
+      .map((filter) => [...freeColumns].filter(filter))
+      .find(({ length }) => length > 0);
+    if (!candidates) return undefined;
+    const shouldAsk = ask === 'always' || (ask === 'ifSeveral' && candidates.length > 1);
+    const column = shouldAsk ? askForColumn(role, candidates, ask === 'always') : candidates[0];
+    freeColumns.delete(column);
+    return column;
+  };
+}
+
+/** Matches a column that has one of `roles` (`undefined` is unknown wording) and, if given, one of `kinds`. */
+function createFilter(roles, kinds) {
+  return (column) => roles.includes(column.role) && (!kinds || kinds.some((kind) => column.kinds.has(kind)));
+}
+
+function hasRepeatedValues(rows, column) {
+  const values = rows.map(({ cells }) => cells[column.index]).filter(Boolean);
+  return new Set(values).size < values.length;
+}
+
+/** Returns `start` with `end` or `duration`; or `shift`, a column of time ranges or codes. */
+function takeTimeColumns(takeColumn, dateColumn) {
+  const timeKinds = ['time', 'dateTime'];
+  const unnamedTimeFilter = createFilter([undefined, 'time'], timeKinds);
+  const namedStart = dateColumn.role === 'start' ? dateColumn : undefined;
+  const start = takeColumn('start', [createFilter(['start'], timeKinds)]) ?? namedStart;
+  const rangeFilter = createFilter([undefined, 'time', 'duration', 'title', 'start', 'person'], ['range']);
+  const shift =
+    start?.kinds.has('time') || start?.kinds.has('dateTime') ? undefined : takeColumn('shift', [rangeFilter]);
+  if (shift) return { shift };
+
+  const startColumn = start ?? takeColumn('start', [unnamedTimeFilter]);
+  const end = takeColumn('end', [createFilter(['end'], timeKinds), unnamedTimeFilter]);
+  const duration = end || !startColumn ? undefined : takeColumn('duration', [createFilter(['duration'])]);
+  return { start: startColumn, end, duration };
+}
+
+/** Returns the column `{ index, header }` of each role that the table has; `null` if it has no dates. */
+export function resolveColumns({ headerCells, rows, layoutKey }, questionnaire) {
+  const columns = describeColumns(headerCells, rows);
+  const takeColumn = createColumnPool(columns, layoutKey, questionnaire);
+  const takeNamedColumn = (role) => takeColumn(role, [createFilter([role])], 'never');
+
+  const dateKinds = ['date', 'dateTime'];
+  const date = takeColumn('date', [
+    createFilter(['date'], dateKinds),
+    createFilter(['start'], dateKinds),
+    createFilter(['date']),
+    createFilter([undefined, 'title', 'time'], dateKinds),
+  ]);
+  if (!date) return null;
+
+  const endDate = takeColumn(
+    'endDate',
+    [createFilter(['endDate']), createFilter(['end'], ['date'])],
+    'never',
+  );
+  const { start, end, duration, shift: rangeColumn } = takeTimeColumns(takeColumn, date);
+  const hasTimes = Boolean(start ?? end ?? rangeColumn);
+  const textFilter = createFilter([undefined], ['text']);
+  // Without times or a title, each further column holds the codes of one person.
+  const codeFilters = [createFilter(['title']), createFilter([undefined, 'person', 'position'], ['text'])];
+  const shift = hasTimes ? rangeColumn : takeColumn('shift', codeFilters);
+
+  const nameParts = columns.filter(createFilter(['namePart']));
+  const mayHoldNames = (column) =>
+    textFilter(column) && column.samples.length > 1 && hasRepeatedValues(rows, date);
+  const takePersonColumn = () =>
+    takeColumn('person', [createFilter(['person'], ['text'])]) ??
+    takeColumn('person', [mayHoldNames], 'always');
+  const hasPersonPerColumn = shift?.role === 'person';
+  const names = nameParts.length > 0 || hasPersonPerColumn ? nameParts : [takePersonColumn()].filter(Boolean);
+
+  const titleFilters = [
+    createFilter(['title']),
+    createFilter(['position']),
+    (column) => !column.header && textFilter(column),
+  ];
+  return {
+    date,
+    endDate,
+    start,
+    end,
+    duration,
+    shift,
+    names,
+    title: hasTimes ? takeColumn('title', titleFilters, 'never') : undefined,
+    break: takeColumn('break', [createFilter(['break'])]),
+    note: takeNamedColumn('note'),
+    allDay: takeNamedColumn('allDay'),
+    status: takeNamedColumn('status'),
+    timeZone: takeNamedColumn('timeZone'),
+  };
+}
