@@ -1,7 +1,7 @@
-export const MAX_IMPORT_MEGABYTES = 10;
-export const MAX_IMPORT_EVENTS = 20_000;
+const MAX_IMPORT_MEGABYTES = 10;
+const MAX_IMPORT_EVENTS = 20_000;
 
-const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
+export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
 
 /** The whole file is rejected. The app builds the user's message from `code` and `details`. */
 export class ImportError extends Error {
@@ -28,12 +28,15 @@ export function assertFileSize(byteCount) {
     throw new ImportError(
       'fileTooLarge',
       `file size must be at most ${MAX_IMPORT_MEGABYTES} MB; received ${byteCount} bytes`,
+      { details: { limit: MAX_IMPORT_MEGABYTES } },
     );
   }
 }
 
 export function assertEventCount(eventCount) {
   if (eventCount > MAX_IMPORT_EVENTS) {
-    throw new ImportError('tooManyEvents', `file must contain at most ${MAX_IMPORT_EVENTS} events`);
+    throw new ImportError('tooManyEvents', `file must contain at most ${MAX_IMPORT_EVENTS} events`, {
+      details: { limit: MAX_IMPORT_EVENTS },
+    });
   }
 }

@@ -1,5 +1,5 @@
-import { getSeries } from '../recurrence/series.js';
-import { fromEpochDay } from '../time/dates.js';
+import { getSeries, listSeriesDates } from '../recurrence/series.js';
+import { addDaysToDate, fromEpochDay } from '../time/dates.js';
 import { getZonedDate } from '../time/zones.js';
 
 /** Returns the date of `event.start` in the event's zone. */
@@ -17,4 +17,18 @@ export function createDate(year, month, day) {
   const date = new Date(Date.UTC(year, month - 1, day));
   const isValid = date.getUTCFullYear() === year && date.getUTCMonth() === month - 1;
   return isValid ? getZonedDate(date.getTime(), 'UTC') : null;
+}
+
+/** True if `event`, single or recurring, has an occurrence that starts on `date`. */
+export function occursOnDate(event, date) {
+  if (!event.recurrence) return getStartDate(event) === date;
+  const ruleDates = listSeriesDates(event, { startDate: date, endDate: addDaysToDate(date, 1) });
+  return ruleDates.length > 0 && !event.exceptionDates.includes(date);
+}
+
+/** True if an occurrence of `event` starts from `startDate` up to the exclusive `endDate`. */
+export function occursInRange(event, { startDate, endDate }) {
+  if (!event.recurrence) return getStartDate(event) >= startDate && getStartDate(event) < endDate;
+  const ruleDates = listSeriesDates(event, { startDate, endDate, limit: event.exceptionDates.length + 1 });
+  return ruleDates.some((date) => !event.exceptionDates.includes(date));
 }

@@ -23,3 +23,8 @@ export function getIdentityHash({ importKey }) {
 export function getContentHash({ importKey }) {
   return importKey.split('-')[1];
 }
+
+/** Returns the key for a series that an import shortened, which no longer equals any file's content. */
+export function createPartialImportKey(event) {
+  return `${getIdentityHash(event)}-partial`;
+}

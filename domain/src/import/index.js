@@ -1,5 +1,9 @@
-export { assertFileSize, ImportError, MAX_IMPORT_EVENTS, MAX_IMPORT_MEGABYTES } from './errors.js';
+export { assertFileSize, ImportError, MAX_IMPORT_BYTES } from './errors.js';
+export { formatIcs } from './export/formatIcs.js';
+export { formatTimesheetCsv } from './export/formatTimesheetCsv.js';
 export { decodeRosterFile, parseRosterInSteps } from './file/rosterFile.js';
 export { parseIcs } from './ics/parseIcs.js';
+export { isUnreadableEntry, planImport } from './plan/planImport.js';
+export { getDifferencesByDate, getPreviewMonth } from './plan/previewImport.js';
 export { getReusableAnswers } from './questions.js';
 export { parseRosterCsv } from './table/parseRosterTable.js';

@@ -5,13 +5,20 @@
 //   `originalDate` is the date from which a moved occurrence came.
 // - `skippedEntries`: `{ reason, value, title?, date?, rowNumber? }`.
 // - `notices`: `{ kind, title, date }` for each entry that was imported in an adjusted form.
+// - `cancelledIdentityHashes`: the entries that the file cancels (see importKeys.js).
 // - `dateRange`: the dates that the file covers, with an exclusive `endDate`; `null` if it has none.
 // - `questions`, and as `ambiguities` those that have no answer.
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 import { BUILT_IN_UPDATED_AT, WORK_CALENDAR_ID, WORK_TYPE_ID } from '../records/builtInRecords.js';
 import { EVENT_DEFAULTS, exceedsMaxDuration } from '../records/eventSchema.js';
-import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH, sanitizeText, truncateText } from '../records/fields.js';
+import {
+  isSupportedDate,
+  MAX_NOTE_LENGTH,
+  MAX_TITLE_LENGTH,
+  sanitizeText,
+  truncateText,
+} from '../records/fields.js';
 import { addDaysToDate, MAX_DATE, MIN_DATE } from '../time/dates.js';
 import { convertInstantToWallMs, convertWallToInstantMs, getZonedDate, toIsoString } from '../time/zones.js';
 import { assertEventCount, EntryError } from './errors.js';
@@ -51,12 +58,14 @@ export class RosterBuilder {
   #skippedEntries = [];
   #noticesByKey = new Map();
   #contentHashes = new Set();
+  #cancelledIdentityHashes = new Set();
   #countsByIdentity = new Map();
   #firstDate = MAX_DATE;
   #lastDate = MIN_DATE;
 
   /** Extends `dateRange`. A day off counts too, so that a revision can remove its shift. */
   includeDate(date) {
+    if (!isSupportedDate(date)) return;
     if (date < this.#firstDate) this.#firstDate = date;
     if (date > this.#lastDate) this.#lastDate = date;
   }
@@ -70,6 +79,12 @@ export class RosterBuilder {
 
   addSkippedEntry({ title = '', value = '', ...entry }) {
     this.#skippedEntries.push({ ...entry, title: normalizeLine(title), value: normalizeLine(value) });
+  }
+
+  addCancellation({ identity, title, date }) {
+    this.#cancelledIdentityHashes.add(hashValues([identity, 0]));
+    this.includeDate(date);
+    this.addSkippedEntry({ reason: 'cancelled', title, date });
   }
 
   /** Returns the result of `readEntry`. If that throws an `EntryError`, lists `source` as skipped. */
@@ -142,6 +157,7 @@ export class RosterBuilder {
       detailsByEventId: this.#detailsByEventId,
       skippedEntries: this.#skippedEntries,
       notices: [...this.#noticesByKey.values()],
+      cancelledIdentityHashes: this.#cancelledIdentityHashes,
       dateRange: hasDates ? { startDate: this.#firstDate, endDate: addDaysToDate(this.#lastDate, 1) } : null,
       questions: questionnaire.listQuestions(),
       ambiguities: questionnaire.listAmbiguities(),

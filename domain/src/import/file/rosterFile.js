@@ -11,10 +11,10 @@ import { readXlsxSheets } from './readXlsxSheets.js';
 const SIGNATURE_LENGTH = 16;
 
 const SIGNATURES_BY_FILE_KIND = {
-  archive: /^PK\x03\x04/,
+  archive: /^PK[^ -~]{2}/,
   pdf: /^%PDF/,
   image: /^(\x89PNG|\xFF\xD8\xFF|GIF8|RIFF.{4}WEBP|.{4}ftyp(hei|mif|avif))/s,
-  legacyOffice: /^\xD0\xCF\x11\xE0/,
+  legacyOffice: /^\xD0\xCF.\xE0/,
   document: /^{\\rtf/,
   markup: /^(\xEF\xBB\xBF)?\s*<(\?xml|!doctype|html|table)/i,
   json: /^\s*(\[\s*)?{\s*"/,

@@ -9,6 +9,7 @@ import { formatRule } from '../../recurrence/rule.js';
 import { listSeriesDates } from '../../recurrence/series.js';
 import { addDaysToDate, countDaysBetween } from '../../time/dates.js';
 import { getZonedDate, getZonedTime } from '../../time/zones.js';
+import { occursOnDate } from '../eventDates.js';
 import { assertValidInterval, ZERO_LENGTH_DURATION_MS } from '../rosterBuilder.js';
 import { listRuleStarts } from './listRuleStarts.js';
 import {
@@ -90,14 +91,10 @@ function addOccurrences(occurrences, entry, overrides, context) {
 /** Adds the series. Returns the occurrences among DTSTART and `additions` that it does not generate. */
 function addSeries({ entry, overrides, additions, rule }, { builder, timeZone }) {
   const span = getEntrySpan(entry, timeZone);
-  const series = { ...convertSpanToFields(span), recurrence: formatRule(rule) };
+  const series = { ...convertSpanToFields(span), recurrence: formatRule(rule), exceptionDates: [] };
   function isGenerated({ start }) {
     const date = getSeriesDate(start, entry.start);
-    const hasSeriesTime = moveEntryToDate(entry, date).start.instantMs === start.instantMs;
-    return (
-      hasSeriesTime &&
-      listSeriesDates(series, { startDate: date, endDate: addDaysToDate(date, 1) }).length > 0
-    );
+    return moveEntryToDate(entry, date).start.instantMs === start.instantMs && occursOnDate(series, date);
   }
 
   // DTSTART counts toward COUNT even when the rule does not generate it.

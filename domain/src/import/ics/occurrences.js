@@ -56,12 +56,12 @@ export function addSingleEntry(entry, originalDate, { builder, timeZone }) {
   // UTC says nothing about where the work is done, and the night rule needs the local clock.
   const tz = start.zone.name === 'UTC' ? timeZone : (start.zone.name ?? timeZone);
   const date = getZonedDate(start.instantMs, start.isDate ? 'UTC' : tz);
+  const identity = originalDate ? `${uid}:${originalDate}` : uid;
   if (entry.isCancelled) {
-    builder.includeDate(date);
-    builder.addSkippedEntry({ reason: 'cancelled', title, date });
+    builder.addCancellation({ identity, title, date });
     return;
   }
-  const details = { identity: originalDate ? `${uid}:${originalDate}` : uid, noteText, originalDate };
+  const details = { identity, noteText, originalDate };
   builder.readOrSkip({ title, date }, () =>
     builder.addInterval(getEntryInterval(entry), { title, allDay: start.isDate, tz, isBusy }, details),
   );

@@ -2,7 +2,7 @@
 // `{ index, width, weekday }` if the header has weekday names only.
 import { getModulus } from '../../time/dates.js';
 import { isDateText } from './cellKinds.js';
-import { isDayOnly, parseDateCell, parseWeekday } from './dateCells.js';
+import { parseDateCell, parseWeekday } from './dateCells.js';
 
 const MIN_DAY_COLUMN_COUNT = 3;
 const WEEKEND_GAP_DAYS = 3;
