@@ -1,1 +1,11 @@
+export * from './bulkShifts.js';
+export { isWorkOccurrence, listConflictingOccurrences } from './conflicts.js';
 export * from './hours.js';
+export * from './rotationChanges.js';
+export { buildRotationEvents } from './rotationEvents.js';
+export * from './rotationPattern.js';
+export * from './rotationPresets.js';
+export * from './rotationPreview.js';
+export * from './swaps.js';
+export * from './templateChanges.js';
+export * from './templates.js';
