@@ -1,1 +1,2 @@
-export {};
+export * from './pageIndexes.js';
+export * from './weekLayout.js';

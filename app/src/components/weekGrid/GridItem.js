@@ -1,0 +1,52 @@
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+
+import { FONT_FAMILIES, GRID_MAX_FONT_SCALE, PRESSED_OPACITY } from '../../constants/tokens.js';
+import { BLOCK_LINE_HEIGHT } from './dimensions.js';
+
+/** A labelled element of the grid: a button with `onPress`, and a static graphic without it. */
+export function GridItem({ label, onPress, hitSlop, style, children }) {
+  if (!onPress) {
+    return (
+      <View accessible role="img" aria-label={label} style={style}>
+        {children}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      hitSlop={hitSlop}
+      onPress={onPress}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+    >
+      {children}
+    </Pressable>
+  );
+}
+
+/** One line of text inside a `GridItem`. */
+export function GridItemText({ color, isSecondary = false, children }) {
+  return (
+    <Text
+      numberOfLines={1}
+      ellipsizeMode="clip"
+      maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+      style={[styles.text, isSecondary && styles.secondaryText, { color }]}
+    >
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: PRESSED_OPACITY },
+  text: {
+    maxWidth: '100%',
+    fontFamily: FONT_FAMILIES.semiBold,
+    fontSize: 10.5,
+    lineHeight: BLOCK_LINE_HEIGHT,
+    letterSpacing: -0.2,
+  },
+  secondaryText: { fontFamily: FONT_FAMILIES.medium, fontSize: 10 },
+});
