@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { createSession } from './session/createSession.js';
+import { createSharingCache } from './sharing/createSharingCache.js';
 import { createSyncService } from './sync/createSyncService.js';
 
 const servicesByAdapters = new WeakMap();
@@ -8,7 +9,8 @@ const servicesByAdapters = new WeakMap();
 function createServices(adapters) {
   const session = createSession({ ...adapters, createId: randomUUID });
   const sync = createSyncService(session);
-  return { adapters, session, sync };
+  const sharingCache = createSharingCache({ session, sync, adapters });
+  return { adapters, session, sync, sharingCache };
 }
 
 /** The screens and the background task share one instance, so that a store has a single writer. */
