@@ -1,1 +1,3 @@
-export {};
+export * from './commonFreeSlots.js';
+export * from './freeSlots.js';
+export * from './groupAvailability.js';
