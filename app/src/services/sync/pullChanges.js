@@ -2,7 +2,7 @@ import { mergeExceptionDates, SETTINGS_ID } from '@daymoon/domain';
 import { dequal } from 'dequal';
 
 import { SYNCED_COLLECTIONS } from '../store/collections.js';
-import { createCursorUpdate, getCursor } from './syncState.js';
+import { createCursorUpdate, getCursor, resetSyncState } from './syncState.js';
 
 /** The pulled copy replaces the local one, unless the local one is not on the server yet and later. */
 function mergePulledRecord(localEntry, pulledRecord) {
@@ -32,6 +32,18 @@ function listPageUpdates(store, page) {
   );
 }
 
+async function fetchNextPage(store, api) {
+  const cursor = getCursor(store);
+  if (cursor === null) return api.request('GET', '/sync');
+  try {
+    return await api.request('GET', `/sync?since=${encodeURIComponent(cursor)}`);
+  } catch (error) {
+    if (error.code !== 'invalid_cursor') throw error;
+    await resetSyncState(store);
+    return fetchNextPage(store, api);
+  }
+}
+
 /**
  * Stores every page after the cursor, each in one transaction with its cursor. Calls `onProgress`
  * with `{ completedCount, totalCount }` between pages. Resolves to `{ shares, messages }`.
@@ -40,11 +52,7 @@ export async function pullChanges({ store, api, onProgress }) {
   const messages = [];
   let completedCount = 0;
   for (;;) {
-    const cursor = getCursor(store);
-    const page = await api.request(
-      'GET',
-      cursor === null ? '/sync' : `/sync?since=${encodeURIComponent(cursor)}`,
-    );
+    const page = await fetchNextPage(store, api);
     await store.writeEntries(() => listPageUpdates(store, page));
     messages.push(...page.messages);
     if (!page.hasMore) return { shares: page.shares, messages };
