@@ -1,1 +1,10 @@
-export {};
+export * from './cycleInsights.js';
+export * from './habitCheckIns.js';
+export * from './healthMarks.js';
+export * from './periodLogChanges.js';
+export * from './periods.js';
+export * from './poopLogs.js';
+export * from './recentActivity.js';
+export * from './streaks.js';
+export * from './symptoms.js';
+export * from './typeStats.js';

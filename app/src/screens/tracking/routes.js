@@ -1,1 +1,3 @@
-export const trackingRoutes = {};
+import { PastPeriodScreen } from './PastPeriodScreen.js';
+
+export const trackingRoutes = { PastPeriod: PastPeriodScreen };
