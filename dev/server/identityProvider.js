@@ -5,6 +5,7 @@ import { text } from 'node:stream/consumers';
 import { Provider } from 'oidc-provider';
 
 const CLIENT_ID = 'daymoon-dev';
+const TTL_SECONDS = 600;
 const SCOPES = ['openid', 'email', 'profile'];
 const LOGIN_PAGE = readFileSync(new URL('login.html', import.meta.url), 'utf8');
 
@@ -21,7 +22,8 @@ function createProviderConfiguration(redirectUri) {
       },
     ],
     claims: { email: ['email', 'email_verified'], profile: ['name'] },
-    cookies: { keys: [randomUUID()], long: { sameSite: 'lax' } },
+    // The path keeps the session cookie from authorization requests, so each one asks for an address.
+    cookies: { keys: [randomUUID()], long: { path: '/session', sameSite: 'lax' } },
     // The built-in login page loads a font from the internet.
     features: { devInteractions: { enabled: false } },
     findAccount: (_context, email) => ({
@@ -29,8 +31,7 @@ function createProviderConfiguration(redirectUri) {
       claims: () => ({ sub: email, email, email_verified: true, name: email.split('@')[0] }),
     }),
     jwks: { keys: [privateKey.export({ format: 'jwk' })] },
-    // In seconds. The session is short so that the next sign-in can use another address.
-    ttl: { Grant: 600, IdToken: 600, Interaction: 600, Session: 2 },
+    ttl: { Grant: TTL_SECONDS, IdToken: TTL_SECONDS, Interaction: TTL_SECONDS, Session: TTL_SECONDS },
   };
 }
 
