@@ -1,3 +1,5 @@
+import { MAX_BODY_BYTES } from '@daymoon/domain';
+
 const STATUS_BY_ERROR_CODE = {
   invalid_request: 400,
   invalid_cursor: 400,
@@ -48,6 +50,10 @@ export function createUnauthorizedError() {
   return new ApiError('unauthorized', 'The Authorization header must hold a valid bearer token', {
     headers: { 'www-authenticate': 'Bearer' },
   });
+}
+
+export function createBodyTooLargeError() {
+  return new ApiError('body_too_large', `body must be at most 1 MB (${MAX_BODY_BYTES} bytes)`);
 }
 
 /** Formats a zod issue as `path.to.field: message`. */

@@ -57,7 +57,7 @@ export function defineAccountTests(api) {
     const shift = buildShift();
     await owner.uploadBatch({ events: [shift] });
 
-    const { body } = await owner.sendRequest('GET', '/export');
+    const body = await owner.fetchExport();
 
     assert.deepEqual(body.user, owner.user);
     assert.deepEqual(body.events, [shift]);
@@ -69,7 +69,7 @@ export function defineAccountTests(api) {
     const owner = await api.registerOwner();
     const [{ inviteCode }] = await owner.sendInvite(createTestEmail());
 
-    const exportText = JSON.stringify((await owner.sendRequest('GET', '/export')).body);
+    const exportText = JSON.stringify(await owner.fetchExport());
 
     const secrets = [owner.token, owner.recoveryCode, inviteCode, TEST_PASSWORD, 'argon2', 'Hash'];
     assert.deepEqual(

@@ -118,8 +118,7 @@ export function defineSyncTests(api) {
   test('splits 1,007 records into pages of 1,000 and 7', async () => {
     const owner = await api.registerOwner();
     const events = Array.from({ length: 1000 }, () => buildEvent());
-    await owner.uploadBatch({ events: events.slice(0, 500) });
-    await owner.uploadBatch({ events: events.slice(500) });
+    await owner.uploadEvents(events);
 
     const firstPage = await owner.fetchSyncPage();
     const secondPage = await owner.fetchSyncPage(firstPage.cursor);

@@ -1,7 +1,12 @@
 import { MAX_BODY_BYTES } from '@daymoon/domain';
 
 import { listConfiguredProviders } from '../../server/src/auth/providers.js';
-import { ApiError, createUnauthorizedError, formatIssue } from '../../server/src/errors.js';
+import {
+  ApiError,
+  createBodyTooLargeError,
+  createUnauthorizedError,
+  formatIssue,
+} from '../../server/src/errors.js';
 import { createToken } from '../../server/src/secrets.js';
 import { createAccountRoutes } from './accountRoutes.js';
 import { createAuthRoutes } from './authRoutes.js';
@@ -66,9 +71,7 @@ export function createFakeApi() {
     const token = new Headers(init.headers).get('authorization')?.replace(/^Bearer /, '');
     const user = database.sessionsByToken.get(token)?.user;
     if (!isPublic && !user) throw createUnauthorizedError();
-    if (Buffer.byteLength(init.body ?? '') > MAX_BODY_BYTES) {
-      throw new ApiError('body_too_large', `body must be at most 1 MB (${MAX_BODY_BYTES} bytes)`);
-    }
+    if (Buffer.byteLength(init.body ?? '') > MAX_BODY_BYTES) throw createBodyTooLargeError();
 
     const result = handleRequest({
       user,

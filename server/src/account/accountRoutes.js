@@ -1,10 +1,10 @@
 import { hashPassword, verifyPassword } from '../auth/passwords.js';
-import { deleteOtherSessions, listSessions } from '../auth/sessions.js';
-import { readSnapshot, runTransaction } from '../database/pool.js';
+import { deleteOtherSessions } from '../auth/sessions.js';
+import { runTransaction } from '../database/pool.js';
 import { ApiError } from '../errors.js';
-import { readVersionRange } from '../sync/readSyncPage.js';
 import { deleteAccount } from './accountLifecycle.js';
 import { changePasswordSchema, exportSchema, updateAccountSchema } from './accountSchemas.js';
+import { exportAccount } from './exportAccount.js';
 import { replacePasswordHash, updateDisplayName } from './users.js';
 
 function createWrongPasswordError() {
@@ -35,13 +35,8 @@ export async function registerAccountRoutes(server, { pool, rateLimiters }) {
     return reply.code(204).send();
   });
 
-  server.get('/export', { schema: exportSchema }, ({ user }) =>
-    readSnapshot(pool, async (client) => ({
-      exportedAt: new Date().toISOString(),
-      user,
-      socialIdentity: user.socialProvider && { provider: user.socialProvider, subject: user.socialSubject },
-      sessions: await listSessions(client, user.id),
-      ...(await readVersionRange(client, user.id, { afterVersion: 0, lastVersion: Number.MAX_SAFE_INTEGER })),
-    })),
-  );
+  server.get('/export', { schema: exportSchema }, async ({ user }, reply) => {
+    const jsonStream = await exportAccount(pool, user);
+    return reply.type('application/json; charset=utf-8').send(jsonStream);
+  });
 }

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { after, beforeEach, test } from 'node:test';
 
 import { BUILT_IN_RECORDS } from '@daymoon/domain';
@@ -8,6 +9,8 @@ import { createTestEmail, TEST_PASSWORD } from '../../../test/support/server/cre
 import { startTestServer } from '../../../test/support/server/startTestServer.js';
 import { deleteExpiredRows } from '../database/cleanup.js';
 import { hashText } from '../secrets.js';
+
+const AFTER_RESTORE_SQL = readFileSync(new URL('../../afterRestore.sql', import.meta.url), 'utf8');
 
 const { api, pool, close } = await startTestServer();
 after(close);
@@ -142,4 +145,21 @@ test('the cleanup deletes only expired sessions', async () => {
   assert.deepEqual((await pool.query('SELECT token_hash FROM sessions')).rows, [
     { token_hash: hashText(token) },
   ]);
+});
+
+test('afterRestore.sql ends every token', async () => {
+  const account = await api.registerAccount();
+
+  await pool.query(AFTER_RESTORE_SQL);
+
+  assert.equal((await account.sendRequest('GET', '/sync')).status, 401);
+});
+
+test('afterRestore.sql revokes every share', async () => {
+  const { recipient } = await api.createShare();
+
+  await pool.query(AFTER_RESTORE_SQL);
+
+  const newSession = await api.createSecondSession(recipient);
+  assert.deepEqual((await newSession.fetchSyncPage()).shares, []);
 });

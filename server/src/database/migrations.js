@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { runner } from 'node-pg-migrate';
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+import { CONNECTION_TIMEOUT_MS } from './pool.js';
 
 /** Instances that start together wait on an advisory lock, so each migration runs once. */
 export async function applyMigrations(databaseUrl, logger) {

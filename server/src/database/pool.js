@@ -1,6 +1,8 @@
 import { Pool, TypeOverrides, types } from 'pg';
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+export const CONNECTION_TIMEOUT_MS = 10_000;
+
+const QUERY_TIMEOUT_MS = 30_000;
 const TEXT_ARRAY_OID = 1009;
 const DATE_ARRAY_OID = 1182;
 
@@ -22,6 +24,7 @@ export function createPool({ databaseUrl, databasePoolSize }, logger) {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     max: databasePoolSize,
+    query_timeout: QUERY_TIMEOUT_MS,
     types: createTypeParsers(),
   });
   // An 'error' event without a listener ends the process. The pool emits it for an idle client; a

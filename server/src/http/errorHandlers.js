@@ -1,6 +1,4 @@
-import { MAX_BODY_BYTES } from '@daymoon/domain';
-
-import { ApiError, formatIssue } from '../errors.js';
+import { ApiError, createBodyTooLargeError, formatIssue } from '../errors.js';
 
 function convertToApiError(error) {
   if (error instanceof ApiError) return error;
@@ -9,9 +7,7 @@ function convertToApiError(error) {
     const path = [error.validationContext, ...instancePath.split('/').filter(Boolean)];
     return new ApiError('invalid_request', formatIssue({ path, message }));
   }
-  if (error.statusCode === 413) {
-    return new ApiError('body_too_large', `body must be at most 1 MB (${MAX_BODY_BYTES} bytes)`);
-  }
+  if (error.statusCode === 413) return createBodyTooLargeError();
   if (error.statusCode === 415) {
     return new ApiError('unsupported_media_type', 'Content-Type must be application/json');
   }

@@ -1,13 +1,7 @@
-import {
-  calendarSchema,
-  dateSchema,
-  emailSchema,
-  eventSchema,
-  eventTypeSchema,
-  idSchema,
-} from '@daymoon/domain';
+import { dateSchema, emailSchema, idSchema } from '@daymoon/domain';
 import { z } from 'zod';
 
+import { createRecordOutputSchema } from '../sync/recordOutputSchema.js';
 import { MAX_ACTIVE_SHARES } from './planInvite.js';
 import { SHARED_FIELDS } from './sharedView.js';
 
@@ -57,11 +51,8 @@ export const respondSchema = {
   response: { 200: z.object({ share: shareSchema }) },
 };
 
-function createSharedRecordSchema({ shape }, { baseFields, detailFields }) {
-  return z.object({
-    ...Object.fromEntries(baseFields.map((field) => [field, shape[field]])),
-    ...Object.fromEntries(detailFields.map((field) => [field, z.string().nullish()])),
-  });
+function createSharedRecordSchema({ baseFields, detailFields }) {
+  return createRecordOutputSchema([...baseFields, ...detailFields]);
 }
 
 export const sharedEventsSchema = {
@@ -73,9 +64,9 @@ export const sharedEventsSchema = {
   }),
   response: {
     200: z.object({
-      calendar: createSharedRecordSchema(calendarSchema, SHARED_FIELDS.calendars),
-      eventTypes: z.array(createSharedRecordSchema(eventTypeSchema, SHARED_FIELDS.eventTypes)),
-      events: z.array(createSharedRecordSchema(eventSchema, SHARED_FIELDS.events)),
+      calendar: createSharedRecordSchema(SHARED_FIELDS.calendars),
+      eventTypes: z.array(createSharedRecordSchema(SHARED_FIELDS.eventTypes)),
+      events: z.array(createSharedRecordSchema(SHARED_FIELDS.events)),
       lastEventDate: z.string().nullable(),
     }),
   },

@@ -18,14 +18,11 @@ async function findLastEventDate(client, share, eventTypes) {
 
 /** Returns what the recipient of the accepted `share` sees between the inclusive dates. */
 export async function readSharedCalendar(client, share, { from, to }) {
-  const eventTypes = await selectRecords(client, share.ownerId, 'eventTypes', 'true', []);
-  const events = await selectRecords(
-    client,
-    share.ownerId,
-    'events',
-    'calendar_id = $2 AND NOT deleted AND max_date >= $3 AND min_date <= $4',
-    [share.calendarId, from, to],
-  );
+  const eventTypes = await selectRecords(client, share.ownerId, 'eventTypes');
+  const events = await selectRecords(client, share.ownerId, 'events', {
+    condition: 'calendar_id = $2 AND NOT deleted AND max_date >= $3 AND min_date <= $4',
+    values: [share.calendarId, from, to],
+  });
   const eventTypesById = new Map(eventTypes.map((eventType) => [eventType.id, eventType]));
   return {
     ...buildSharedView(share, events, eventTypesById),
@@ -43,5 +40,5 @@ export async function listSampleEvents(client, ownerId, typeIds) {
     SELECT min(id) FROM events WHERE owner_id = $1 AND NOT deleted AND type_id = ANY($2)
     GROUP BY calendar_id, type_id, ${IS_BUSY_FOR_RECIPIENT}
   )`;
-  return selectRecords(client, ownerId, 'events', condition, [typeIds]);
+  return selectRecords(client, ownerId, 'events', { condition, values: [typeIds] });
 }

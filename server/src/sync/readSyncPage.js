@@ -28,9 +28,9 @@ async function findPageEnd(client, user, afterVersion) {
 }
 
 /** Reads the records and messages in `{ afterVersion, lastVersion }`, and all current shares. */
-export async function readVersionRange(client, userId, versionRange) {
+export async function readVersionRange(client, userId, versionRange, collections = COLLECTIONS) {
   const records = {};
-  for (const collection of COLLECTIONS) {
+  for (const collection of collections) {
     records[collection] = await listRecordsInVersionRange(client, userId, collection, versionRange);
   }
   return {

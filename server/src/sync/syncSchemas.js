@@ -2,6 +2,7 @@ import { settingsSchema, SYNCED_COLLECTION_SCHEMAS } from '@daymoon/domain';
 import { z } from 'zod';
 
 import { messageSchema, shareSchema } from '../shares/shareSchemas.js';
+import { createRecordOutputSchema } from './recordOutputSchema.js';
 
 function createCollectionFields(createFieldSchema) {
   return Object.fromEntries(
@@ -11,8 +12,8 @@ function createCollectionFields(createFieldSchema) {
 
 /** The response fields for everything that has a sync version. */
 export const versionedDataFields = {
-  ...createCollectionFields((recordSchema) => z.array(recordSchema)),
-  settings: settingsSchema.nullable(),
+  ...createCollectionFields(({ shape }) => z.array(createRecordOutputSchema(Object.keys(shape)))),
+  settings: createRecordOutputSchema(Object.keys(settingsSchema.shape)).nullable(),
   messages: z.array(messageSchema),
 };
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 
-import { BUILT_IN_RECORDS } from '@daymoon/domain';
+import { BUILT_IN_RECORDS, MAX_BATCH_RECORDS } from '@daymoon/domain';
 
 export const TEST_PASSWORD = 'correct horse battery';
 
@@ -49,10 +49,16 @@ export function createTestClient(url, fetch = globalThis.fetch) {
     return {
       ...session,
       sendRequest: sendAuthenticatedRequest,
+      fetchExport: () => fetchBody('GET', '/export'),
       fetchSyncPage: (cursor) => fetchBody('GET', cursor ? `/sync?since=${cursor}` : '/sync'),
       fetchSharedCalendar: (query = 'from=2027-01-01&to=2027-01-31') =>
         fetchBody('GET', `/shared/work/events?${query}`),
       uploadBatch: async (batch) => (await fetchBody('PUT', '/events/batch', batch)).rejectedRecords,
+      async uploadEvents(events) {
+        for (let index = 0; index < events.length; index += MAX_BATCH_RECORDS) {
+          await fetchBody('PUT', '/events/batch', { events: events.slice(index, index + MAX_BATCH_RECORDS) });
+        }
+      },
       sendInvite: async (recipientEmail, fields) =>
         (await fetchBody('POST', '/shares', { recipientEmail, calendarIds: ['work'], ...fields })).shares,
       respondToShare: ({ id }, action, inviteCode) =>
