@@ -41,16 +41,16 @@ export function listPoopLogsInRange(poopLogs, { startDate, endDate }) {
 }
 
 /**
- * Returns the Poop card's figures, or `null` without a log up to `today`. `bristolCounts` has one
- * count per Bristol type. `usualBristol` is the most frequent type; a tie takes the latest one used.
+ * Returns the Poop card's figures, or `null` without a log in the last 30 days. `bristolCounts` has
+ * one count per Bristol type. `usualBristol` is the most frequent type; a tie takes the latest one used.
  */
 export function getPoopStats(poopLogs, today) {
-  const dates = poopLogs.map(getPoopLogDate).filter((date) => date <= today);
-  if (dates.length === 0) return null;
+  const recentTypes = listPoopLogsInRange(poopLogs, getRecentRange(today)).map(({ bristol }) => bristol);
+  if (recentTypes.length === 0) return null;
 
+  const dates = poopLogs.map(getPoopLogDate);
   const firstDate = dates.reduce((earliest, date) => (date < earliest ? date : earliest));
   const trackedDayCount = Math.min(countDaysBetween(firstDate, today) + 1, RECENT_DAY_COUNT);
-  const recentTypes = listPoopLogsInRange(poopLogs, getRecentRange(today)).map(({ bristol }) => bristol);
   const bristolCounts = BRISTOL_TYPES.map((type) => recentTypes.filter((bristol) => bristol === type).length);
   const maxCount = Math.max(...bristolCounts);
 

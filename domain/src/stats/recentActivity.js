@@ -2,7 +2,7 @@ import { filterVisibleEvents } from '../events/classification.js';
 import { PERIOD_TYPE_ID, POOP_TYPE_ID } from '../records/builtInRecords.js';
 import { expandEvents, getOccurrenceKey } from '../recurrence/expandEvents.js';
 import { addDaysToDate, MIN_DATE } from '../time/dates.js';
-import { getWindow, toInstantMs } from '../time/zones.js';
+import { getWindow, getZonedDate, toInstantMs } from '../time/zones.js';
 import { getPoopLogDate, listPoopLogsInRange } from './poopLogs.js';
 
 const MAX_ENTRY_COUNT = 8;
@@ -15,6 +15,7 @@ function listEntries({ events, periodLogs, poopLogs }, range, timeZone) {
     ...occurrence,
     key: getOccurrenceKey(occurrence),
     typeId: occurrence.event.typeId,
+    date: getZonedDate(occurrence.startMs, timeZone),
   }));
   const periodEntries = periodLogs
     .filter(({ date }) => date >= range.startDate)
@@ -37,7 +38,8 @@ function listEntries({ events, periodLogs, poopLogs }, range, timeZone) {
 
 /**
  * Lists the latest entries of enabled types that started up to `nowMs`, newest first. An entry is
- * `{ key, typeId, date, startMs }` with one of `event`, `periodLog` and `poopLog`.
+ * `{ key, typeId, date, startMs }` with one of `event`, `periodLog` and `poopLog`. `date` is the
+ * day on which the calendar shows it.
  */
 export function listRecentActivity({ eventTypes, events, periodLogs, poopLogs }, { today, nowMs, timeZone }) {
   const isEnabled = (typeId) => eventTypes.some(({ id, enabled }) => id === typeId && enabled);

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { createPutChange } from '../records/changes.js';
 import { nameSchema } from '../records/fields.js';
+import { getMonth } from '../time/dates.js';
 
 export const BUILT_IN_SYMPTOMS = ['cramps', 'headache', 'bloating', 'backPain', 'nausea'];
 export const CUSTOM_SYMPTOMS_PREFERENCE_ID = 'customSymptoms';
@@ -55,4 +56,12 @@ export function getMonthlySymptomSummary(periodLogs, month, today) {
     moods: countDaysByName(monthLogs.flatMap(({ moods }) => moods)),
     hasEarlierLogs: periodLogs.some(({ date }) => date < month),
   };
+}
+
+/** Returns the latest month with a symptom or mood up to `today`, or the month of `today` if there is none. */
+export function getLatestSymptomMonth(periodLogs, today) {
+  const dates = periodLogs
+    .filter(({ date, symptoms, moods }) => date <= today && (symptoms.length > 0 || moods.length > 0))
+    .map(({ date }) => date);
+  return getMonth(dates.sort().at(-1) ?? today);
 }
