@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 
 import { App } from '../app/App.js';
+import { createFakePushGateway } from './fakes/createFakePushGateway.js';
 import { createFakeTokenStorage } from './fakes/createFakeTokenStorage.js';
 import { browserAppearance } from './preview/browserAppearance.js';
 import { BrowserDateTimeField } from './preview/BrowserDateTimeField.js';
@@ -18,6 +19,7 @@ const adapters = {
   fileGateway: browserFileGateway,
   keyValueStorage: AsyncStorage,
   networkStatus: createBrowserNetworkStatus(),
+  pushGateway: createFakePushGateway(),
   tokenStorage: createFakeTokenStorage(AsyncStorage),
 };
 

@@ -1,6 +1,7 @@
 import { DateTimeField } from '../../app/src/adapters/DateTimeField.js';
 import { createObservable } from '../../app/src/services/createObservable.js';
 import { createFakeFileGateway } from '../../dev/fakes/createFakeFileGateway.js';
+import { createFakePushGateway } from '../../dev/fakes/createFakePushGateway.js';
 import { createFakeTokenStorage } from '../../dev/fakes/createFakeTokenStorage.js';
 
 export const API_URL = 'https://api.test';
@@ -23,6 +24,7 @@ export function createTestAdapters({ keyValueStorage, fakeApi }) {
     fileGateway: createFakeFileGateway(),
     keyValueStorage,
     networkStatus,
+    pushGateway: createFakePushGateway(),
     tokenStorage: createFakeTokenStorage(keyValueStorage),
   };
 }

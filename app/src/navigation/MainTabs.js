@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { useNotificationRouting, useNotificationSchedule } from '../hooks/useNotifications.js';
 import { usePendingInviteCount } from '../hooks/useShares.js';
 import { t } from '../i18n/index.js';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen.js';
@@ -16,6 +17,8 @@ const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true };
 
 export function MainTabs() {
   const pendingInviteCount = usePendingInviteCount();
+  useNotificationSchedule();
+  useNotificationRouting();
 
   return (
     <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
