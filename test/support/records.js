@@ -73,3 +73,18 @@ export function buildPlanContext(noteTextsById = {}) {
 export function expandDateRange(events, startDate, endDate, timeZone = 'America/New_York') {
   return expandEvents(events, getWindow({ startDate, endDate }, timeZone));
 }
+
+/** Builds a final page of `GET /sync`. */
+export function buildSyncPage(fields) {
+  const collections = { calendars: [], eventTypes: [], shiftTemplates: [], rotations: [], events: [] };
+  return {
+    cursor: '1',
+    hasMore: false,
+    remainingCount: 0,
+    ...collections,
+    settings: null,
+    shares: [],
+    messages: [],
+    ...fields,
+  };
+}
