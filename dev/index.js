@@ -3,12 +3,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 
 import { App } from '../app/App.js';
+import { getServices } from '../app/src/services/getServices.js';
 import { createFakePushGateway } from './fakes/createFakePushGateway.js';
 import { createFakeTokenStorage } from './fakes/createFakeTokenStorage.js';
 import { browserAppearance } from './preview/browserAppearance.js';
 import { BrowserDateTimeField } from './preview/BrowserDateTimeField.js';
 import { browserFileGateway } from './preview/browserFileGateway.js';
 import { createBrowserNetworkStatus } from './preview/createBrowserNetworkStatus.js';
+import { seedPrivateRecordsOnSignIn } from './seed/seedPrivateRecords.js';
 
 const adapters = {
   // Browser tests start the API on a free port, and pass its address through `localStorage`.
@@ -27,4 +29,5 @@ function Root() {
   return <App adapters={adapters} />;
 }
 
+seedPrivateRecordsOnSignIn(getServices(adapters).session);
 registerRootComponent(Root);
