@@ -9,6 +9,7 @@ import { DateTimeField } from './src/adapters/DateTimeField.js';
 import { fileGateway } from './src/adapters/fileGateway.js';
 import { createNetworkStatus } from './src/adapters/networkStatus.js';
 import { createPushGateway } from './src/adapters/pushGateway.js';
+import { createSocialAuth } from './src/adapters/socialAuth.js';
 import { tokenStorage } from './src/adapters/tokenStorage.js';
 import { getServices } from './src/services/getServices.js';
 import { runBackgroundSync } from './src/services/runBackgroundSync.js';
@@ -22,6 +23,7 @@ const adapters = {
   keyValueStorage: AsyncStorage,
   networkStatus: createNetworkStatus(),
   pushGateway: createPushGateway(AsyncStorage),
+  socialAuth: createSocialAuth(),
   tokenStorage,
 };
 

@@ -10,6 +10,7 @@ import { browserAppearance } from './preview/browserAppearance.js';
 import { BrowserDateTimeField } from './preview/BrowserDateTimeField.js';
 import { browserFileGateway } from './preview/browserFileGateway.js';
 import { createBrowserNetworkStatus } from './preview/createBrowserNetworkStatus.js';
+import { createBrowserSocialAuth } from './preview/createBrowserSocialAuth.js';
 import { seedPrivateRecordsOnSignIn } from './seed/seedPrivateRecords.js';
 
 const adapters = {
@@ -22,6 +23,7 @@ const adapters = {
   keyValueStorage: AsyncStorage,
   networkStatus: createBrowserNetworkStatus(),
   pushGateway: createFakePushGateway(),
+  socialAuth: createBrowserSocialAuth(),
   tokenStorage: createFakeTokenStorage(AsyncStorage),
 };
 

@@ -2,6 +2,7 @@ import { DateTimeField } from '../../app/src/adapters/DateTimeField.js';
 import { createObservable } from '../../app/src/services/createObservable.js';
 import { createFakeFileGateway } from '../../dev/fakes/createFakeFileGateway.js';
 import { createFakePushGateway } from '../../dev/fakes/createFakePushGateway.js';
+import { createFakeSocialAuth } from '../../dev/fakes/createFakeSocialAuth.js';
 import { createFakeTokenStorage } from '../../dev/fakes/createFakeTokenStorage.js';
 
 export const API_URL = 'https://api.test';
@@ -25,6 +26,7 @@ export function createTestAdapters({ keyValueStorage, fakeApi }) {
     keyValueStorage,
     networkStatus,
     pushGateway: createFakePushGateway(),
+    socialAuth: createFakeSocialAuth(),
     tokenStorage: createFakeTokenStorage(keyValueStorage),
   };
 }

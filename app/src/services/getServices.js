@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { createNotificationService } from './notifications/createNotificationService.js';
 import { createSession } from './session/createSession.js';
 import { createSharingCache } from './sharing/createSharingCache.js';
 import { createSyncService } from './sync/createSyncService.js';
@@ -10,7 +11,8 @@ function createServices(adapters) {
   const session = createSession({ ...adapters, createId: randomUUID });
   const sync = createSyncService(session);
   const sharingCache = createSharingCache({ session, sync, adapters });
-  return { adapters, session, sync, sharingCache };
+  const notifications = createNotificationService({ session, sync, pushGateway: adapters.pushGateway });
+  return { adapters, session, sync, notifications, sharingCache };
 }
 
 /** The screens and the background task share one instance, so that a store has a single writer. */

@@ -1,11 +1,11 @@
-// Plans edits and deletions of "this event" and "this and future events".
+// Plans the saving and deletion of a whole event or of one occurrence.
 // `context` is `{ notesById, createId }`. An `edit` is `{ fields?, span?, noteText? }`; what it
 // omits stays as it is.
 import { getOccurrenceKey } from '../recurrence/expandEvents.js';
+import { createDeleteChange, createPutChange, mergeExceptionDates } from '../records/changes.js';
 import { formatRule, parseRule } from '../recurrence/rule.js';
 import { listSeriesDates } from '../recurrence/series.js';
-import { createDeleteChange, createPutChange, mergeExceptionDates } from '../records/changes.js';
-import { addDaysToDate } from '../time/dates.js';
+import { addDaysToDate, countDaysBetween } from '../time/dates.js';
 import { buildEvents, buildSingleEvent, getEventSpan, moveSpanToDate } from './eventSpans.js';
 import { getNoteText, listOccurrenceNotes, planEventNote } from './notes.js';
 
@@ -55,10 +55,16 @@ export function planOccurrenceEdit(occurrence, edit, context) {
   if (event.recurrence) {
     return [...planOccurrenceDeletion(occurrence, context), ...planOccurrenceCopy(occurrence, edit, context)];
   }
-  const { span, noteText = getNoteText(context.notesById, occurrence) } = edit;
   const fields = { ...event, ...edit.fields };
-  if (span) return planEventSave({ fields, span, noteText }, context);
-  return [createPutChange('events', fields), ...planEventNote(event.id, noteText)];
+  const currentNoteText = getNoteText(context.notesById, occurrence);
+  const { span, noteText = currentNoteText } = edit;
+  return (span ? buildEvents(fields, span, context.createId) : [fields]).flatMap((editedEvent) => {
+    const keepsNote = editedEvent.id === event.id && noteText === currentNoteText;
+    return [
+      createPutChange('events', editedEvent),
+      ...(keepsNote ? [] : planEventNote(editedEvent.id, noteText)),
+    ];
+  });
 }
 
 /** Ends the series `event` before `date`, which need not be an occurrence date. */
@@ -87,30 +93,57 @@ export function getRemainingRecurrence({ event, date }) {
   return formatRule({ ...rule, count: rule.count - listSeriesDates(event, { endDate: date }).length });
 }
 
+function findNextDate(series, startDate) {
+  return series.recurrence ? listSeriesDates(series, { startDate, limit: 1 })[0] : undefined;
+}
+
+/** Maps a date of the old series to `series`, whose start moved by `offsetDays`. The same date has priority. */
+function mapSeriesDate(series, date, offsetDays) {
+  const candidates = [date, addDaysToDate(date, offsetDays)];
+  return candidates.find((candidate) => findNextDate(series, candidate) === candidate) ?? date;
+}
+
+/** Attaches each note to its mapped occurrence in `series`, or to the next one if the rule skips that date. */
+function planNoteTransfer(notes, series, offsetDays) {
+  const textsByDate = new Map();
+  for (const note of notes) {
+    const date = findNextDate(series, mapSeriesDate(series, note.date, offsetDays));
+    if (date) textsByDate.set(date, [...(textsByDate.get(date) ?? []), note.text]);
+  }
+  return [...textsByDate].map(([date, texts]) =>
+    createPutChange('notes', { id: getOccurrenceKey({ event: series, date }), text: texts.join('\n') }),
+  );
+}
+
+/** Keeps the note of the edited occurrence, which is the first of `firstEvent`. */
+function planFirstNoteTransfer({ text }, firstEvent, date) {
+  if (!firstEvent.recurrence) return planEventNote(firstEvent.id, text);
+  return planNoteTransfer([{ date, text }], firstEvent, 0);
+}
+
 /** Splits a series at `occurrence`. The new series keeps the notes, later exceptions and remaining count. */
 export function planFutureEdit(occurrence, edit, context) {
   const { event, date } = occurrence;
-  const { span = getOccurrenceSpan(occurrence), noteText = context.notesById.get(event.id)?.text } = edit;
+  const { notesById, createId } = context;
+  const { span = getOccurrenceSpan(occurrence), noteText = notesById.get(event.id)?.text } = edit;
+  const offsetDays = countDaysBetween(date, span.startDate);
+
   const fields = {
     ...event,
     recurrence: getRemainingRecurrence(occurrence),
     ...edit.fields,
-    id: context.createId(),
-    exceptionDates: event.exceptionDates.filter(
-      (exception) => exception > date && exception !== span.startDate,
-    ),
+    id: createId(),
+    exceptionDates: [],
   };
-  const newEvents = buildEvents(fields, span, context.createId);
-  const [newSeries, detachedEvent] = newEvents;
+  const [series, ...detachedEvents] = buildEvents(fields, span, createId);
+  const exceptionDates = event.exceptionDates
+    .filter((exceptionDate) => exceptionDate > date)
+    .map((exceptionDate) => mapSeriesDate(series, exceptionDate, offsetDays))
+    .filter((exceptionDate) => exceptionDate !== span.startDate);
+  const newEvents = [...detachedEvents, { ...series, exceptionDates }];
 
-  function planNoteMove(note) {
-    const isEditedOccurrence = note.date === date;
-    if (isEditedOccurrence && edit.noteText !== undefined) return [];
-    const owner = isEditedOccurrence ? (detachedEvent ?? newSeries) : newSeries;
-    if (!owner.recurrence) return isEditedOccurrence ? planEventNote(owner.id, note.text) : [];
-    const id = getOccurrenceKey({ event: owner, date: isEditedOccurrence ? span.startDate : note.date });
-    return [createPutChange('notes', { id, text: note.text })];
-  }
+  const firstNote = edit.noteText === undefined && notesById.get(getOccurrenceKey(occurrence));
+  const laterNotes = listOccurrenceNotes(notesById, event).filter((note) => note.date > date);
 
   return [
     ...planFutureDeletion(occurrence, context),
@@ -118,8 +151,7 @@ export function planFutureEdit(occurrence, edit, context) {
       createPutChange('events', newEvent),
       ...planEventNote(newEvent.id, noteText),
     ]),
-    ...listOccurrenceNotes(context.notesById, event)
-      .filter((note) => note.date >= date)
-      .flatMap(planNoteMove),
+    ...(firstNote ? planFirstNoteTransfer(firstNote, newEvents[0], span.startDate) : []),
+    ...planNoteTransfer(laterNotes, series, offsetDays),
   ];
 }

@@ -8,6 +8,7 @@ import { PROPERTY_OPTIONS, seriesArbitrary } from '../../../test/support/arbitra
 import { buildEvent, buildPlanContext, expandDateRange } from '../../../test/support/records.js';
 import { getNoteText, planOccurrenceNote } from './notes.js';
 import {
+  getOccurrenceSpan,
   planEventDeletion,
   planFutureDeletion,
   planFutureEdit,
@@ -112,6 +113,24 @@ test('a split keeps the notes', () => {
   const noteTexts = listNoteTextsAfterChanges(context, planFutureEdit(FIFTH_OCCURRENCE, TITLE_EDIT, context));
 
   assert.deepEqual(noteTexts, Array(10).fill('Series note').with(6, 'Occurrence note'));
+});
+
+test('moving a weekly series by a day moves its later exceptions', () => {
+  const event = { ...SERIES, recurrence: 'FREQ=WEEKLY;COUNT=4', exceptionDates: ['2027-01-15'] };
+  const span = getOccurrenceSpan({ event, date: '2027-01-09' });
+
+  const changes = planFutureEdit({ event, date: '2027-01-08' }, { span }, buildPlanContext());
+
+  assert.deepEqual(listDaysAfterChanges(event, changes), [1, 9, 23]);
+});
+
+test('a note on a date that the new rule skips moves to the next occurrence', () => {
+  const context = buildPlanContext({ 'series:2027-01-06': 'Sixth', 'series:2027-01-07': 'Seventh' });
+  const fields = { recurrence: 'FREQ=DAILY;INTERVAL=2;COUNT=2' };
+
+  const noteTexts = listNoteTextsAfterChanges(context, planFutureEdit(FIFTH_OCCURRENCE, { fields }, context));
+
+  assert.equal(noteTexts.at(-1), 'Sixth\nSeventh');
 });
 
 test('an empty occurrence note hides the note of the series', () => {

@@ -14,6 +14,7 @@ export const SIGNED_OUT_NAMESPACE = 'signedOut';
 export async function openStore({ storage, namespace, createId, getNowMs = () => Date.now() }) {
   const database = await openDatabase(storage, namespace);
   const writeMutex = new Mutex();
+  let isClosed = false;
 
   const getEntry = (collection, id) => database.getEntriesById(collection).get(id);
   const listEntries = (collection) => [...database.getEntriesById(collection).values()];
@@ -54,6 +55,7 @@ export async function openStore({ storage, namespace, createId, getNowMs = () =>
    */
   function writeEntries(getUpdates) {
     return writeMutex.runExclusive(async () => {
+      if (isClosed) throw new Error(`The store of namespace "${namespace}" is closed`);
       const updates = getUpdates();
       if (updates.length === 0) return updates;
       const eventReplacements = updates
@@ -74,6 +76,13 @@ export async function openStore({ storage, namespace, createId, getNowMs = () =>
     return writeEntries(() => {
       const changes = planChanges({ notesById: getSnapshot('notes').getRecordsById(), createId });
       return resolveChanges(changes, { getEntry, nowMs: getNowMs() });
+    });
+  }
+
+  /** Waits for pending writes and rejects later ones, so that the database can be erased. */
+  function close() {
+    return writeMutex.runExclusive(() => {
+      isClosed = true;
     });
   }
 
@@ -99,5 +108,6 @@ export async function openStore({ storage, namespace, createId, getNowMs = () =>
     getEntry,
     listEntries,
     writeEntries,
+    close,
   };
 }
