@@ -1,1 +1,3 @@
-export const editorRoutes = {};
+import { EventEditorScreen } from './EventEditorScreen.js';
+
+export const editorRoutes = { EventEditor: EventEditorScreen };

@@ -1,1 +1,3 @@
-export const searchRoutes = {};
+import { SearchScreen } from './SearchScreen.js';
+
+export const searchRoutes = { Search: SearchScreen };

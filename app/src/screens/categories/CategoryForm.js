@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button.js';
+import { ColorPicker } from '../../components/ColorPicker.js';
+import { Screen } from '../../components/Screen.js';
+import { ScreenHeader } from '../../components/ScreenHeader.js';
+import { RowGroup } from '../../components/Section.js';
+import { FormTextField } from '../../components/TextField.js';
+import { SPACING } from '../../constants/tokens.js';
+import { t } from '../../i18n/index.js';
+import { CategoryIcon } from './CategoryIcon.js';
+
+/** The screen for the result of `useCategoryForm`: the name, `optionRow`, the colour, then `children`. */
+export function CategoryForm({ heading, form, optionRow, children }) {
+  const { record, values, control, nameError, isSubmitting, setField, saveRecord } = form;
+  const nameErrorKey = nameError?.message === 'duplicateName' ? 'duplicateName' : 'name';
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={heading} exit="close">
+          <Button disabled={isSubmitting} onPress={saveRecord}>
+            {t('common.save')}
+          </Button>
+        </ScreenHeader>
+      }
+    >
+      <View style={styles.identity}>
+        <View style={styles.preview}>
+          <CategoryIcon category={values} />
+        </View>
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('categories.name')}
+          errorText={t(`categories.errors.${nameErrorKey}`)}
+          autoFocus={!record}
+          returnKeyType="done"
+          style={styles.name}
+        />
+      </View>
+      <RowGroup>{optionRow}</RowGroup>
+      <RowGroup title={t('common.color')}>
+        <ColorPicker value={values.color} onChange={(color) => setField('color', color)} />
+      </RowGroup>
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: 'row', gap: SPACING.md, marginTop: SPACING.xs },
+  preview: { height: 50, justifyContent: 'center' },
+  name: { flex: 1 },
+});

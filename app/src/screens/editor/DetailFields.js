@@ -1,0 +1,60 @@
+import { getDraftPaidMinutes, isWorkDraft, setDraftCalendar } from '@daymoon/domain';
+
+import { CalendarField } from '../../components/CalendarField.js';
+import { RowGroup } from '../../components/Section.js';
+import { useRecord } from '../../contexts/StoreContext.js';
+import { formatDuration } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
+import { InputRow } from './InputRow.js';
+
+/** The card with the calendar and, for Work, the shift's label, break and pay multiplier. */
+export function DetailFields({ control, draft, onChange }) {
+  const calendar = useRecord('calendars', draft.calendarId);
+  const isWork = isWorkDraft(draft);
+  const isTimedWork = isWork && !draft.span.allDay;
+  const hasPay = Boolean(calendar?.payRules) || draft.payMultiplier !== '';
+  const paidMinutes = getDraftPaidMinutes(draft);
+
+  return (
+    <RowGroup>
+      {isWork && (
+        <InputRow
+          control={control}
+          name="shiftLabel"
+          icon="tag-outline"
+          title={t('editor.shiftLabel')}
+          placeholder={t('editor.noShiftLabel')}
+          onChangeText={(shiftLabel) => onChange({ ...draft, shiftLabel })}
+        />
+      )}
+      {isTimedWork && (
+        <InputRow
+          control={control}
+          name="breakMinutes"
+          icon="coffee-outline"
+          title={t('editor.break')}
+          subtitle={paidMinutes !== null && t('editor.paidTime', { duration: formatDuration(paidMinutes) })}
+          unit={t('editor.minutesUnit')}
+          placeholder="0"
+          inputMode="numeric"
+        />
+      )}
+      {isTimedWork && hasPay && (
+        <InputRow
+          control={control}
+          name="payMultiplier"
+          icon="cash-multiple"
+          title={t('editor.payMultiplier')}
+          subtitle={t('editor.payMultiplierHint')}
+          unit={t('editor.multiplierUnit')}
+          placeholder="1"
+          inputMode="decimal"
+        />
+      )}
+      <CalendarField
+        value={draft.calendarId}
+        onChange={(calendarId) => onChange(setDraftCalendar(draft, calendarId))}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,61 @@
+import { createDuplicateDraft, createNewDraft, createOccurrenceDraft, findOccurrence } from '@daymoon/domain';
+import { useState } from 'react';
+
+import { EmptyState } from '../../components/EmptyState.js';
+import { Screen } from '../../components/Screen.js';
+import { ScreenHeader } from '../../components/ScreenHeader.js';
+import { useClock, useNowMs } from '../../contexts/ClockContext.js';
+import { useStore } from '../../contexts/StoreContext.js';
+import { t } from '../../i18n/index.js';
+import { PoopLogEditor } from '../tracking/PoopLogEditor.js';
+import { NewEventEditor } from './NewEventEditor.js';
+import { StoredEventEditor } from './StoredEventEditor.js';
+
+/** Returns `null` when `params` name an occurrence that does not exist. */
+function createInitialDraft(params, store, { nowMs, timeZone }) {
+  if (!params.eventId) {
+    const records = { eventTypes: store.getRecords('eventTypes'), calendars: store.getRecords('calendars') };
+    return createNewDraft(params, { ...records, nowMs, timeZone });
+  }
+  const occurrence = findOccurrence(store.getRecord('events', params.eventId), params.date, timeZone);
+  const createDraft = params.isDuplicate ? createDuplicateDraft : createOccurrenceDraft;
+  return (
+    occurrence &&
+    createDraft(occurrence, { notesById: store.getSnapshot('notes').getRecordsById(), timeZone })
+  );
+}
+
+/**
+ * The route's params are `{ date, startTime?, endTime?, typeId? }` for a new entry,
+ * `{ eventId, date, isDuplicate? }` for an occurrence, or `{ date, poopLogId }` for a poop log.
+ */
+export function EventEditorScreen({ navigation, route: { params } }) {
+  const { eventId, date, typeId, poopLogId, isDuplicate } = params;
+  const store = useStore();
+  const { timeZone } = useClock();
+  const nowMs = useNowMs();
+  const [initialDraft] = useState(() => createInitialDraft(params, store, { nowMs, timeZone }));
+
+  if (poopLogId) return <PoopLogEditor date={date} poopLogId={poopLogId} />;
+  if (!initialDraft) {
+    return (
+      <Screen header={<ScreenHeader title={t('editor.heading.existing')} exit="close" />}>
+        <EmptyState
+          icon="calendar-remove-outline"
+          title={t('editor.missing.title')}
+          message={t('editor.missing.message')}
+          action={{ label: t('common.back'), onPress: () => navigation.goBack() }}
+        />
+      </Screen>
+    );
+  }
+  if (eventId && !isDuplicate)
+    return <StoredEventEditor eventId={eventId} date={date} initialDraft={initialDraft} />;
+  return (
+    <NewEventEditor
+      heading={t(isDuplicate ? 'editor.heading.duplicate' : 'editor.heading.new')}
+      initialDraft={initialDraft}
+      initialTypeId={typeId}
+    />
+  );
+}

@@ -1,0 +1,109 @@
+import { getDefaultTitle, isWorkDraft } from '@daymoon/domain';
+import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button.js';
+import { NoteField } from '../../components/NoteField.js';
+import { Notice } from '../../components/Notice.js';
+import { Screen } from '../../components/Screen.js';
+import { ScreenHeader } from '../../components/ScreenHeader.js';
+import { FormTextField } from '../../components/TextField.js';
+import { SPACING } from '../../constants/tokens.js';
+import { useFeedback } from '../../contexts/FeedbackContext.js';
+import { useRecordsById } from '../../contexts/StoreContext.js';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard.js';
+import { t } from '../../i18n/index.js';
+import { DetailFields } from './DetailFields.js';
+import { OverlapNotice, TimeZoneNotice } from './DraftNotices.js';
+import { ScheduleFields } from './ScheduleFields.js';
+import { TemplateChips } from './TemplateChips.js';
+
+/**
+ * The editor's screen for the result of `useDraftForm`. `onSave` and `onDelete` resolve to true when
+ * it should close. `occurrence` is the stored occurrence, `null` once it is gone, and omitted for a new event.
+ */
+export function EventForm({ heading, draftForm, typeSelector, occurrence, onSave, onDuplicate, onDelete }) {
+  const { control, handleSubmit, draft, setDraft, selectTemplate } = draftForm;
+  const eventTypesById = useRecordsById('eventTypes');
+  const { showSnackbar } = useFeedback();
+  const { isDirty, isSubmitting } = useFormState({ control });
+  const closeScreen = useUnsavedChangesGuard(isDirty);
+  const [isFinishing, setIsFinishing] = useState(false);
+
+  async function finishEditing(runAction) {
+    setIsFinishing(true);
+    if (await runAction()) closeScreen();
+    else setIsFinishing(false);
+  }
+
+  const saveDraft = handleSubmit(
+    (validDraft) => finishEditing(() => onSave(validDraft)),
+    () => showSnackbar({ message: t('editor.errors.summary') }),
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={heading} exit="close">
+          <Button disabled={isSubmitting || isFinishing} onPress={saveDraft}>
+            {t('common.save')}
+          </Button>
+        </ScreenHeader>
+      }
+    >
+      {occurrence === null && !isFinishing && (
+        <Notice title={t('editor.missing.title')} message={t('editor.missing.whileEditing')} />
+      )}
+      <View style={styles.identity}>
+        {typeSelector}
+        <FormTextField
+          control={control}
+          name="title"
+          label={t('editor.title')}
+          placeholder={getDefaultTitle(draft, eventTypesById)}
+          errorText={t('editor.errors.title')}
+          returnKeyType="done"
+        />
+        {isWorkDraft(draft) && (
+          <TemplateChips selectedTemplateId={draft.shiftTemplateId} onSelect={selectTemplate} />
+        )}
+      </View>
+      <TimeZoneNotice span={draft.span} />
+      <ScheduleFields control={control} draft={draft} onChange={setDraft} />
+      {!isFinishing && <OverlapNotice draft={draft} editedOccurrence={occurrence} />}
+      <DetailFields control={control} draft={draft} onChange={setDraft} />
+      <NoteField control={control} name="note" />
+      {occurrence && (
+        <View style={styles.actions}>
+          <Button
+            mode="outlined"
+            icon="content-copy"
+            disabled={isFinishing}
+            onPress={onDuplicate}
+            style={styles.action}
+          >
+            {t('editor.duplicate')}
+          </Button>
+          <Button
+            mode="outlined"
+            icon="trash-can-outline"
+            isDestructive
+            accessibilityLabel={t('editor.deleteEvent')}
+            disabled={isFinishing}
+            onPress={() => finishEditing(onDelete)}
+            style={styles.action}
+          >
+            {t('common.delete')}
+          </Button>
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { gap: SPACING.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  action: { flexGrow: 1 },
+});
