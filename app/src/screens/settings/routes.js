@@ -1,1 +1,3 @@
-export const settingsRoutes = {};
+import { RestoreScreen } from './RestoreScreen.js';
+
+export const settingsRoutes = { Restore: RestoreScreen };

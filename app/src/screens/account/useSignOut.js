@@ -1,0 +1,50 @@
+import { useFeedback } from '../../contexts/FeedbackContext.js';
+import { useServices } from '../../contexts/ServicesContext.js';
+import { t } from '../../i18n/index.js';
+import { listQueuedEntries, listRejectedEntries } from '../../services/sync/syncState.js';
+import { getErrorText } from './errorTexts.js';
+
+function addUnsyncedWarning(message, store) {
+  const count = listQueuedEntries(store).length + listRejectedEntries(store).length;
+  return count === 0 ? message : `${t('account.signOut.unsynced', { count })}\n\n${message}`;
+}
+
+function buildSignOutDialog({ store, api }) {
+  // Without a token the account may have been deleted elsewhere, and hidden data would be unreachable.
+  const detachActions = api ? [] : [{ label: t('account.signOut.detach'), value: 'detach' }];
+  return {
+    title: t('account.signOut.title'),
+    message: addUnsyncedWarning(t(api ? 'account.signOut.message' : 'account.signOut.expiredMessage'), store),
+    actions: [
+      { label: t('account.signOut.hide'), value: 'hide' },
+      ...detachActions,
+      { label: t('account.signOut.erase'), value: 'erase', isDestructive: true },
+    ],
+  };
+}
+
+function buildEraseDialog({ store }) {
+  return {
+    title: t('account.signOut.eraseTitle'),
+    message: addUnsyncedWarning(t('account.signOut.eraseMessage'), store),
+    actions: [{ label: t('account.signOut.confirmErase'), value: true, isDestructive: true }],
+  };
+}
+
+/** Returns a function that asks what to do with the account's data on this device, then signs out. */
+export function useSignOut() {
+  const { session } = useServices();
+  const { showDialog, showSnackbar } = useFeedback();
+
+  return async function confirmSignOut() {
+    const dataAction = await showDialog(buildSignOutDialog(session.getState()));
+    if (!dataAction) return;
+    if (dataAction === 'erase' && !(await showDialog(buildEraseDialog(session.getState())))) return;
+    try {
+      await session.signOut({ dataAction });
+      showSnackbar({ message: t('account.signOut.success') });
+    } catch (error) {
+      showSnackbar({ message: getErrorText(error) });
+    }
+  };
+}

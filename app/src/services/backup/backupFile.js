@@ -1,0 +1,101 @@
+// Writes and reads the file that docs/backup-format.md describes.
+import { instantSchema, SETTINGS_ID, toIsoString } from '@daymoon/domain';
+import { z } from 'zod';
+
+import { SCHEMAS_BY_COLLECTION } from '../store/collections.js';
+import { mapCollections, mergeCopies } from './mergeRecords.js';
+
+const FORMAT_NAME = 'daymoon-backup';
+const FORMAT_VERSION = 1;
+
+export const MAX_BACKUP_MEGABYTES = 200;
+export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
+
+/** `code` is `too_large`, `wrong_format`, `truncated`, `newer_version` or `invalid_content`. */
+export class BackupError extends Error {
+  constructor(code, message) {
+    super(message);
+    this.name = 'BackupError';
+    this.code = code;
+  }
+}
+
+function hasUniqueIds(records) {
+  return new Set(records.map(({ id }) => id)).size === records.length;
+}
+
+const backupSchema = z.object({
+  version: z.literal(FORMAT_VERSION),
+  exportedAt: instantSchema,
+  records: z.object(
+    mapCollections((collection) =>
+      z.array(SCHEMAS_BY_COLLECTION[collection]).refine(hasUniqueIds, 'must have unique ids'),
+    ),
+  ),
+});
+
+/** Covers the changes that this device has not pulled yet. */
+function addServerRecords(records, serverExport) {
+  const serverRecords = {
+    ...serverExport,
+    settings: serverExport.settings && [{ ...serverExport.settings, id: SETTINGS_ID }],
+  };
+  return mapCollections((collection) => {
+    const recordsById = new Map(records[collection].map((record) => [record.id, record]));
+    for (const record of serverRecords[collection] ?? []) {
+      recordsById.set(record.id, mergeCopies(recordsById.get(record.id), record));
+    }
+    return [...recordsById.values()];
+  });
+}
+
+function omitPushToken({ pushToken, ...settings }) {
+  return settings;
+}
+
+/** `serverExport` is the response of `GET /export`, or `null`. */
+export function serializeBackup({ records, serverExport, nowMs }) {
+  const allRecords = serverExport ? addServerRecords(records, serverExport) : records;
+  return JSON.stringify({
+    format: FORMAT_NAME,
+    version: FORMAT_VERSION,
+    exportedAt: toIsoString(nowMs),
+    records: { ...allRecords, settings: allRecords.settings.map(omitPushToken) },
+    serverExport: serverExport && {
+      ...serverExport,
+      settings: serverExport.settings && omitPushToken(serverExport.settings),
+    },
+  });
+}
+
+function parseJson(text) {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    const isTruncated = text === '' || text.includes(`"${FORMAT_NAME}"`);
+    throw new BackupError(isTruncated ? 'truncated' : 'wrong_format', error.message);
+  }
+}
+
+/** Takes the result of `fileGateway.pickFile`. Returns `{ exportedAt, records }` or throws a `BackupError`. */
+export function parseBackup({ size, bytes }) {
+  if (size > MAX_BACKUP_BYTES) {
+    throw new BackupError('too_large', `size must be at most ${MAX_BACKUP_BYTES} bytes; received ${size}`);
+  }
+  const content = parseJson(new TextDecoder().decode(bytes));
+  if (content?.format !== FORMAT_NAME) {
+    throw new BackupError('wrong_format', `format must be "${FORMAT_NAME}"`);
+  }
+  if (content.version > FORMAT_VERSION) {
+    throw new BackupError(
+      'newer_version',
+      `version must be at most ${FORMAT_VERSION}; received ${content.version}`,
+    );
+  }
+  const { data, error } = backupSchema.safeParse(content);
+  if (error) {
+    const [{ path, message }] = error.issues;
+    throw new BackupError('invalid_content', `${path.join('.')}: ${message}`);
+  }
+  return data;
+}
