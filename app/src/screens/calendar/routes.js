@@ -1,1 +1,3 @@
-export const calendarRoutes = {};
+import { DayDetailScreen } from './day/DayDetailScreen.js';
+
+export const calendarRoutes = { DayDetail: DayDetailScreen };

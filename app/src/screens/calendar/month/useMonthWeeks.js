@@ -1,0 +1,78 @@
+import {
+  countDaysBetween,
+  getDayTypeIds,
+  getMonth,
+  getMonthGridRange,
+  layOutDateSpans,
+  listMonthGridWeeks,
+  PERIOD_TYPE_ID,
+} from '@daymoon/domain';
+import { useTheme } from 'react-native-paper';
+
+import { getAccentColor } from '../../../constants/colors.js';
+import { useClock } from '../../../contexts/ClockContext.js';
+import { useRecordsById } from '../../../contexts/StoreContext.js';
+import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
+import { t } from '../../../i18n/index.js';
+import { useDaySummaries } from '../useDaySummaries.js';
+import { getWorkAppearance } from '../workAppearance.js';
+import { describeDay } from './describeDay.js';
+
+function isMultiDay({ event }) {
+  return event.allDay && countDaysBetween(event.start, event.end) > 1;
+}
+
+function getBadgeText({ timeOffKind, shiftLabel, title }) {
+  return timeOffKind ? t(`calendar.timeOffBadges.${timeOffKind}`) : shiftLabel || title;
+}
+
+/** Returns the rows of a month grid as `{ days, bars }`, in the shapes that `DayCell` and `EventBars` draw. */
+export function useMonthWeeks(month) {
+  const theme = useTheme();
+  const { today, timeZone, weekStart } = useClock();
+  const { formatInstant } = useTimeFormat();
+  const eventTypesById = useRecordsById('eventTypes');
+  const templatesById = useRecordsById('shiftTemplates');
+  const range = getMonthGridRange(month, weekStart);
+  const summariesByDate = useDaySummaries(range);
+
+  function getTypeColor(typeId) {
+    const eventType = eventTypesById.get(typeId);
+    return eventType ? getAccentColor(theme, eventType.color) : theme.colors.onSurfaceVariant;
+  }
+
+  function createDay(date) {
+    const summary = summariesByDate.get(date);
+    const periodMark = undefined;
+    const healthTypeIds = [];
+    const isToday = date === today;
+    return {
+      date,
+      isToday,
+      isOutsideMonth: getMonth(date) !== month,
+      label: describeDay({ date, isToday, summary, periodMark, healthTypeIds }, formatInstant),
+      badges: [...summary.shifts, ...summary.timeOff].map((occurrence) => ({
+        ...getWorkAppearance(theme, occurrence, templatesById),
+        text: getBadgeText(occurrence.event),
+      })),
+      dotColors: [...getDayTypeIds(summary), ...healthTypeIds].map(getTypeColor),
+      period: periodMark && { isPredicted: periodMark === 'predicted', color: getTypeColor(PERIOD_TYPE_ID) },
+    };
+  }
+
+  function listBars(dates) {
+    const occurrences = new Set(dates.flatMap((date) => summariesByDate.get(date).events.filter(isMultiDay)));
+    return layOutDateSpans([...occurrences], { dates, timeZone }).map(
+      ({ interval: { event }, ...segment }) => ({
+        ...segment,
+        title: event.title,
+        color: getTypeColor(event.typeId),
+      }),
+    );
+  }
+
+  return listMonthGridWeeks(month, weekStart).map((dates) => ({
+    days: dates.map(createDay),
+    bars: listBars(dates),
+  }));
+}

@@ -1,0 +1,4 @@
+/** Opens the editor for an occurrence. */
+export function openOccurrence(navigation, { event, date }) {
+  navigation.navigate(event.timeOffKind ? 'TimeOffEditor' : 'EventEditor', { eventId: event.id, date });
+}
