@@ -123,6 +123,9 @@ export class RosterBuilder {
     const fullNoteText = sanitizeText(noteText).trim();
     const details = { noteText: truncateText(fullNoteText, MAX_NOTE_LENGTH), originalDate };
     if (details.noteText !== fullNoteText) this.addNotice('noteTruncated', event.title, getStartDate(event));
+    if (`${event.title}${fullNoteText}`.includes('\uFFFD')) {
+      this.addNotice('undecodedCharacters', event.title, getStartDate(event));
+    }
     this.#detailsByEventId.set(event.id, details);
   }
 

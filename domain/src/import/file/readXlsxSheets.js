@@ -5,7 +5,7 @@ import readXlsxFile from 'read-excel-file/universal';
 import { getZonedDate, getZonedTime } from '../../time/zones.js';
 import { ImportError } from '../errors.js';
 
-const MAX_UNPACKED_BYTES = 50 * 1024 * 1024;
+const MAX_UNPACKED_MEGABYTES = 50;
 // A cell with only a time lies on the first day of the workbook's 1900 or 1904 date system.
 const FIRST_REAL_DATE = '1905-01-01';
 
@@ -16,11 +16,9 @@ function unpackXmlParts(bytes) {
     filter({ name, originalSize }) {
       if (!/\.(xml|rels)$/.test(name)) return false;
       unpackedByteCount += originalSize;
-      if (unpackedByteCount > MAX_UNPACKED_BYTES) {
-        throw new ImportError(
-          'workbookTooLarge',
-          `workbook must unpack to at most ${MAX_UNPACKED_BYTES} bytes`,
-        );
+      if (unpackedByteCount > MAX_UNPACKED_MEGABYTES * 1024 * 1024) {
+        const message = `workbook must unpack to at most ${MAX_UNPACKED_MEGABYTES} MB`;
+        throw new ImportError('workbookTooLarge', message, { details: { limit: MAX_UNPACKED_MEGABYTES } });
       }
       return true;
     },

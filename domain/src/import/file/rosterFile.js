@@ -1,5 +1,4 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import isUtf8 from 'isutf8';
 
 import { assertFileSize, ImportError } from '../errors.js';
 import { isIcsText } from '../ics/components.js';
@@ -54,10 +53,12 @@ export async function decodeRosterFile({ name, bytes }) {
   }
   if (fileKind) throw createFileKindError(fileKind);
 
-  // A byte order mark takes precedence over the encoding named here.
-  const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
+  // Reads UTF-8, and UTF-16 with a byte order mark. Any other byte sequence becomes U+FFFD.
+  const text = legacyHookDecode(bytes);
   if (isIcsText(text)) return { icsText: text };
   if (text.includes('\0')) throw createFileKindError('binary');
+  if (text.includes('\uFFFD'))
+    throw new ImportError('unsupportedEncoding', 'table must be UTF-8 or UTF-16 text');
   return { sheets: [{ name: '', rows: splitCsv(text) }] };
 }
 

@@ -80,6 +80,19 @@ function scanRows({ rows, name: sheetName }, listDayColumns) {
   return { shiftRows, dateSources };
 }
 
+/** Rows for the same days with the same name, or with none at all, can belong to different people. */
+function numberRepeatedNames(rows) {
+  const hasNames = rows.some(({ name }) => name);
+  const blocks = [...groupBy(rows, ({ weekDate, dayColumns }) => weekDate ?? dayColumns).values()];
+  return blocks
+    .flatMap((blockRows) => [...groupBy(blockRows, ({ name }) => name)])
+    .flatMap(([name, namedRows]) =>
+      namedRows.length === 1 || (hasNames && !name)
+        ? namedRows
+        : namedRows.map((row, index) => ({ ...row, name: `${name} #${index + 1}`.trim() })),
+    );
+}
+
 /** Returns a Map of the date of each of `dateSources`. */
 function resolveSourceDates(dateSources, context) {
   const listCells = (sources) => sources.map(({ dateCell }) => dateCell);
@@ -104,7 +117,7 @@ function getShiftText({ cells }, { index, width }) {
 }
 
 /** Returns the function that recognizes the sheet's header rows, or `undefined` if it is no grid. */
-function selectHeaderReader(rows) {
+export function selectHeaderReader(rows) {
   const firstRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
   const listHeaderIndex = firstRows.findIndex((row) => countHeaderRoles(row) >= MIN_LIST_ROLE_COUNT);
   const candidateRows = listHeaderIndex < 0 ? firstRows : firstRows.slice(0, listHeaderIndex);
@@ -120,7 +133,7 @@ export function readGrid(sheet, context) {
   const { shiftRows, dateSources } = scanRows(sheet, listDayColumns);
   if (dateSources.length === 0) return null;
 
-  const rows = shiftRows.filter((row) => !isTotalRow(row));
+  const rows = numberRepeatedNames(shiftRows.filter((row) => !isTotalRow(row)));
   const personRows = selectPersonRows({ rows, getName: ({ name }) => name, layoutKey: LAYOUT_KEY }, context);
   const datesBySource = resolveSourceDates(dateSources, context);
   const titleRows = sheet.rows.filter(({ rowNumber }) => rowNumber < shiftRows[0]?.rowNumber);

@@ -3,8 +3,9 @@ import { createParseContext } from '../parseContext.js';
 import { RosterBuilder } from '../rosterBuilder.js';
 import { runToCompletion } from '../runToCompletion.js';
 import { addShiftRecords } from './addShiftRecords.js';
-import { readGrid } from './gridLayout.js';
-import { readList } from './listLayout.js';
+import { isDateText } from './cellKinds.js';
+import { readGrid, selectHeaderReader } from './gridLayout.js';
+import { countHeaderRoles, HEADER_SEARCH_ROW_COUNT, readList } from './listLayout.js';
 import { splitCsv } from './splitCsv.js';
 import { cleanCell } from './text.js';
 
@@ -16,14 +17,24 @@ function normalizeSheet({ name, rows }) {
   return { name, rows: numberedRows.filter(({ cells }) => cells.some(Boolean)) };
 }
 
-/** Returns the only sheet with content, or the chosen one; `undefined` until there is an answer. */
+function hasDates({ rows }) {
+  const firstRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
+  return (
+    firstRows.some((row) => row.cells.some(isDateText) || countHeaderRoles(row) > 0) ||
+    Boolean(selectHeaderReader(rows))
+  );
+}
+
+/** Returns the only sheet with dates, or the chosen one; `undefined` until there is an answer. */
 function selectSheet(sheets, questionnaire) {
-  const usedSheets = sheets.filter(({ rows }) => rows.some((cells) => cells.some((cell) => cell.trim())));
-  if (usedSheets.length === 0) throw new ImportError('emptyFile', 'file must contain at least one cell');
-  if (usedSheets.length === 1) return usedSheets[0];
-  const options = usedSheets.map(({ name }) => ({ value: name, label: name }));
+  if (sheets.every(({ rows }) => rows.length === 0)) {
+    throw new ImportError('emptyFile', 'file must contain at least one cell');
+  }
+  const candidates = sheets.length > 1 ? sheets.filter(hasDates) : sheets;
+  if (candidates.length <= 1) return candidates[0] ?? sheets[0];
+  const options = candidates.map(({ name }) => ({ value: name, label: name }));
   const answer = questionnaire.askQuestion({ id: 'sheet', kind: 'sheet', options });
-  return usedSheets.find(({ name }) => name === answer);
+  return candidates.find(({ name }) => name === answer);
 }
 
 /**
@@ -35,9 +46,8 @@ export function* parseSheetsInSteps(sheets, options) {
   const { builder, questionnaire } = context;
   const isAmbiguous = () => questionnaire.listAmbiguities().length > 0;
 
-  const selectedSheet = selectSheet(sheets, questionnaire);
-  if (selectedSheet) {
-    const sheet = normalizeSheet(selectedSheet);
+  const sheet = selectSheet(sheets.map(normalizeSheet), questionnaire);
+  if (sheet) {
     yield 0;
     const records = readGrid(sheet, context) ?? readList(sheet, context);
     if (!records) throw new ImportError('noRoster', 'table must have a column or a row of dates');

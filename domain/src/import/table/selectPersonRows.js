@@ -3,10 +3,10 @@ import { foldText } from './text.js';
 
 const EVERYONE = '*';
 const TOTAL_PATTERN =
-  /^((grand|weekly|monthly|daily|sub)[ -]?)?(totals?|sum|summe|gesamt|totaal|headcount)\b/i;
+  /^((grand|weekly|monthly|daily|sub)[ -]?)?(totals?|sum$|summe|gesamt|totaal|headcount)\b/i;
 
 export function isTotalRow({ cells }) {
-  return TOTAL_PATTERN.test(cells.find(Boolean));
+  return cells.some((cell) => TOTAL_PATTERN.test(cell));
 }
 
 /**
