@@ -43,13 +43,16 @@ export function getAssignmentRange(assignments) {
   return { startDate: dates[0], endDate: addDaysToDate(dates.at(-1), 2) };
 }
 
-/** Returns `{ shifts, conflicts, paidMinutes }`, where `shifts` are the occurrences that saving adds. */
+/**
+ * Returns `selectedShifts`, an occurrence for each assignment, and their `conflicts` with `events`.
+ * `shifts` are the ones that saving adds, and `paidMinutes` is their total.
+ */
 export function previewBulkShifts({ assignments, events = [], resolution = 'skip', timeZone }) {
   const dateCount = countDates(assignments);
   if (dateCount > MAX_BULK_DAYS) {
     throw new RangeError(`assignments must cover at most ${MAX_BULK_DAYS} dates; received ${dateCount}`);
   }
-  if (dateCount === 0) return { shifts: [], conflicts: [], paidMinutes: 0 };
+  if (dateCount === 0) return { selectedShifts: [], shifts: [], conflicts: [], paidMinutes: 0 };
 
   const selectedShifts = assignments
     .map((assignment) => buildTemplateOccurrence(assignment, timeZone))
@@ -58,7 +61,8 @@ export function previewBulkShifts({ assignments, events = [], resolution = 'skip
   const conflicts = findShiftConflicts(selectedShifts, occurrences);
   const skippedShifts = resolution === 'skip' ? conflicts.map(({ shift }) => shift) : [];
   const shifts = selectedShifts.filter((shift) => !skippedShifts.includes(shift));
-  return { shifts, conflicts, paidMinutes: shifts.reduce((sum, shift) => sum + getPaidMinutes(shift), 0) };
+  const paidMinutes = shifts.reduce((sum, shift) => sum + getPaidMinutes(shift), 0);
+  return { selectedShifts, shifts, conflicts, paidMinutes };
 }
 
 /** Adds a single event for each assignment. `batch` is the input of `previewBulkShifts`. */

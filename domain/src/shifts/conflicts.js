@@ -2,10 +2,11 @@
 // occurrences, time off included, that it overlaps.
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { getNoteText, planEventNote } from '../events/notes.js';
-import { planOccurrenceDeletion } from '../events/occurrenceChanges.js';
+import { planEventNote } from '../events/notes.js';
+import { planEventDeletion, planOccurrenceDeletion } from '../events/occurrenceChanges.js';
 import { WORK_TYPE_ID } from '../records/builtInRecords.js';
 import { createPutChange } from '../records/changes.js';
+import { getOccurrenceKey } from '../recurrence/expandEvents.js';
 import { addDaysToDate } from '../time/dates.js';
 import { hasOverlap } from '../time/intervals.js';
 
@@ -18,6 +19,10 @@ export function isWorkOccurrence({ event }) {
 function isConflicting(shift, occurrence) {
   if (!occurrence.event.allDay) return hasOverlap(shift, occurrence);
   return shift.startMs >= occurrence.startMs && shift.startMs < occurrence.endMs;
+}
+
+function isSplittable({ allDay, recurrence }) {
+  return allDay && !recurrence;
 }
 
 function listUtcDays({ startMs, endMs }) {
@@ -49,20 +54,24 @@ export function findShiftConflicts(shifts, occurrences) {
   });
 }
 
-/** Lists each existing occurrence of `conflicts` once. */
-export function listConflictingOccurrences(conflicts) {
-  return [...new Set(conflicts.flatMap(({ existingOccurrences }) => existingOccurrences))];
+/** Lists once what replacing removes. An all-day event appears for each date that a shift takes from it. */
+export function listReplacedOccurrences(conflicts) {
+  const occurrences = conflicts.flatMap(({ shift, existingOccurrences }) =>
+    existingOccurrences.map((occurrence) =>
+      isSplittable(occurrence.event) ? { ...occurrence, date: shift.date } : occurrence,
+    ),
+  );
+  return [...new Map(occurrences.map((occurrence) => [getOccurrenceKey(occurrence), occurrence])).values()];
 }
 
 /** Removes `dates` from an all-day event. Each remaining run of days becomes an event. */
-function planAllDayDateRemoval(occurrence, dates, context) {
-  const { event } = occurrence;
+function planAllDayDateRemoval(event, dates, context) {
   const sortedDates = [...dates].sort();
   const starts = [event.start, ...sortedDates.map((date) => addDaysToDate(date, 1))];
   const ranges = [...sortedDates, event.end]
     .map((end, index) => ({ start: starts[index], end }))
     .filter(({ start, end }) => start < end);
-  if (ranges.length === 0) return planOccurrenceDeletion(occurrence, context);
+  if (ranges.length === 0) return planEventDeletion(event, context);
 
   return ranges.flatMap(({ start, end }, index) => {
     const id = index === 0 ? event.id : context.createId();
@@ -72,19 +81,22 @@ function planAllDayDateRemoval(occurrence, dates, context) {
     };
     return [
       createPutChange('events', { ...event, id, start, end, timeOffDetails }),
-      ...planEventNote(id, getNoteText(context.notesById, occurrence)),
+      ...planEventNote(id, context.notesById.get(event.id)?.text),
     ];
   });
 }
 
 /** Removes the existing side of `conflicts`: one occurrence of a series, one day of an all-day event. */
 export function planConflictRemoval(conflicts, context) {
-  return listConflictingOccurrences(conflicts).flatMap((occurrence) => {
-    const { allDay, recurrence } = occurrence.event;
-    if (!allDay || recurrence) return planOccurrenceDeletion(occurrence, context);
-    const dates = conflicts
-      .filter(({ existingOccurrences }) => existingOccurrences.includes(occurrence))
-      .map(({ shift }) => shift.date);
-    return planAllDayDateRemoval(occurrence, dates, context);
+  const occurrences = listReplacedOccurrences(conflicts);
+  return [...new Set(occurrences.map(({ event }) => event))].flatMap((event) => {
+    const eventOccurrences = occurrences.filter((occurrence) => occurrence.event === event);
+    return isSplittable(event)
+      ? planAllDayDateRemoval(
+          event,
+          eventOccurrences.map(({ date }) => date),
+          context,
+        )
+      : eventOccurrences.flatMap((occurrence) => planOccurrenceDeletion(occurrence, context));
   });
 }

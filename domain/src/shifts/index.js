@@ -1,7 +1,14 @@
 export * from './bulkShifts.js';
-export { isWorkOccurrence, listConflictingOccurrences } from './conflicts.js';
+export { isWorkOccurrence, listReplacedOccurrences } from './conflicts.js';
 export * from './hours.js';
 export * from './rotationChanges.js';
+export {
+  getChangeDate,
+  getDefaultChangeDate,
+  getSplitDate,
+  hasPatternChanged,
+  isRotationEnded,
+} from './rotationDates.js';
 export { buildRotationEvents } from './rotationEvents.js';
 export * from './rotationPattern.js';
 export * from './rotationPresets.js';

@@ -55,3 +55,10 @@ export function resolveRotationPreset(presetId, templates, createId) {
   );
   return { shiftTemplateIds, newTemplates };
 }
+
+/** Returns the id of the preset that `pattern` equals, or `undefined`. */
+export function findRotationPresetId(pattern) {
+  const findCode = (template) => Object.keys(SHIFT_ROLES).find((code) => SHIFT_ROLES[code].isMatch(template));
+  const codes = pattern.map((template) => (template ? (findCode(template) ?? '?') : '-')).join('');
+  return ROTATION_PRESET_IDS.find((presetId) => PATTERNS_BY_PRESET_ID[presetId] === codes);
+}

@@ -1,0 +1,69 @@
+import { getOccurrenceKey } from '@daymoon/domain';
+import { StyleSheet, View } from 'react-native';
+import { Icon, useTheme } from 'react-native-paper';
+
+import { MiniDay } from '../../components/MiniDay.js';
+import { RADIUS } from '../../constants/tokens.js';
+import { t } from '../../i18n/index.js';
+import { getOccurrenceAppearance } from './appearance.js';
+import { useShiftText } from './useShiftText.js';
+
+const MAX_MARK_COUNT = 2;
+
+/** New shifts fill the whole day. Stored shifts and time off are small badges under the number. */
+export function ShiftDay({ newShifts, existingOccurrences, templates, ...dayProps }) {
+  const theme = useTheme();
+  const { describeOccurrence } = useShiftText();
+  const getAppearance = (occurrence) => getOccurrenceAppearance(theme, occurrence, templates);
+  const { backgroundColor, textColor } = newShifts.length > 0 ? getAppearance(newShifts[0]) : {};
+  const markedShifts = newShifts.slice(0, MAX_MARK_COUNT);
+  const markedOccurrences = existingOccurrences.slice(0, MAX_MARK_COUNT - markedShifts.length);
+  const hasSingleMark = markedShifts.length + markedOccurrences.length === 1;
+
+  const description = [
+    ...newShifts.map((shift) => t('shifts.day.newShift', { shift: describeOccurrence(shift) })),
+    ...existingOccurrences.map((shift) => t('shifts.day.existing', { shift: describeOccurrence(shift) })),
+    ...(dayProps.isFlagged ? [t('shifts.day.conflict')] : []),
+  ].join(', ');
+
+  return (
+    <MiniDay description={description} backgroundColor={backgroundColor} textColor={textColor} {...dayProps}>
+      <View style={styles.marks}>
+        {markedShifts.map((shift) => (
+          <Icon key={shift.startMs} source={getAppearance(shift).icon} size={13} color={textColor} />
+        ))}
+        {markedOccurrences.map((occurrence) => (
+          <OccurrenceBadge
+            key={getOccurrenceKey(occurrence)}
+            appearance={getAppearance(occurrence)}
+            isWide={hasSingleMark}
+          />
+        ))}
+      </View>
+    </MiniDay>
+  );
+}
+
+function OccurrenceBadge({ appearance: { icon, backgroundColor, textColor }, isWide }) {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[styles.badge, isWide && styles.wideBadge, { backgroundColor, borderColor: colors.surface }]}
+    >
+      <Icon source={icon} size={11} color={textColor} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  marks: { height: 17, flexDirection: 'row', alignItems: 'center', gap: 1 },
+  badge: {
+    width: 17,
+    height: 17,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+  },
+  wideBadge: { width: 28 },
+});

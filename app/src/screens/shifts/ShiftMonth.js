@@ -1,0 +1,45 @@
+import { getOccurrenceSpan, getZonedDate, isWorkOccurrence } from '@daymoon/domain';
+
+import { MiniMonth } from '../../components/MiniMonth.js';
+import { useClock } from '../../contexts/ClockContext.js';
+import { ShiftDay } from './ShiftDay.js';
+
+/** A shift is marked on its start date, and an all-day event on each of its dates. */
+function isMarkedOnDate(occurrence, date, timeZone) {
+  if (!occurrence.event.allDay) return getZonedDate(occurrence.startMs, timeZone) === date;
+  const { startDate, endDate } = getOccurrenceSpan(occurrence);
+  return date >= startDate && date < endDate;
+}
+
+/** A month that shows unsaved `newShifts` beside the Work occurrences among the stored `occurrences`. */
+export function ShiftMonth({
+  month,
+  onChangeMonth,
+  newShifts = [],
+  occurrences,
+  conflicts = [],
+  templates,
+  onPressDate,
+}) {
+  const { timeZone } = useClock();
+  const workOccurrences = occurrences.filter(isWorkOccurrence);
+
+  function renderDay(date) {
+    const dayShifts = newShifts.filter((shift) => shift.date === date);
+    return (
+      <ShiftDay
+        date={date}
+        newShifts={dayShifts}
+        existingOccurrences={workOccurrences.filter((occurrence) =>
+          isMarkedOnDate(occurrence, date, timeZone),
+        )}
+        templates={templates}
+        isSelected={onPressDate && dayShifts.length > 0}
+        isFlagged={conflicts.some(({ shift }) => shift.date === date)}
+        onPress={onPressDate && (() => onPressDate(date))}
+      />
+    );
+  }
+
+  return <MiniMonth month={month} onChangeMonth={onChangeMonth} renderDay={renderDay} />;
+}

@@ -1,0 +1,132 @@
+import {
+  findRotationPresetId,
+  getChangeDate,
+  getMonth,
+  getRotationPattern,
+  ROTATION_PRESET_IDS,
+} from '@daymoon/domain';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { Button } from '../../../components/Button.js';
+import { CalendarField } from '../../../components/CalendarField.js';
+import { Chip, ChipGroup } from '../../../components/Chip.js';
+import { Screen } from '../../../components/Screen.js';
+import { ScreenHeader } from '../../../components/ScreenHeader.js';
+import { RowGroup } from '../../../components/Section.js';
+import { FormTextField } from '../../../components/TextField.js';
+import { useRecord } from '../../../contexts/StoreContext.js';
+import { t } from '../../../i18n/index.js';
+import { MissingRecordScreen } from '../MissingRecordScreen.js';
+import { useEditorExit } from '../useEditorExit.js';
+import { PatternEditor } from './PatternEditor.js';
+import { RotationDateRows } from './RotationDateRows.js';
+import { getDefaultRotationName } from './rotationForm.js';
+import { RotationPreview } from './RotationPreview.js';
+import { useRotationActions } from './useRotationActions.js';
+import { useRotationForm } from './useRotationForm.js';
+
+export function RotationEditorScreen({ route }) {
+  const rotationId = route.params?.rotationId;
+  const previousRotation = useRecord('rotations', rotationId);
+  const { form, draft, newTemplates, setField, applyPreset } = useRotationForm(previousRotation);
+  const { saveRotation, deleteRotation } = useRotationActions();
+  const [month, setMonth] = useState(getMonth(getChangeDate(draft)));
+  const [resolution, setResolution] = useState('skip');
+  const { errors, isDirty } = form.formState;
+  const isMissing = Boolean(rotationId) && !previousRotation;
+  const { isSubmitting, submitAndExit } = useEditorExit(isDirty && !isMissing);
+
+  const { rotation, templates, today } = draft;
+  const pattern = getRotationPattern(rotation.shiftTemplateIds, templates);
+  const selectedPresetId = findRotationPresetId(pattern);
+  const defaultName = getDefaultRotationName(pattern);
+  const title = t(rotationId ? 'shifts.rotation.edit' : 'shifts.rotation.new');
+
+  function changeDate(name, date) {
+    setField(name, date);
+    if (date) setMonth(getMonth(date));
+  }
+
+  function submitRotation({ customName }) {
+    const namedDraft = { ...draft, resolution, rotation: { ...rotation, name: customName || defaultName } };
+    const calendarDate = rotation.firstDate > today ? rotation.firstDate : today;
+    return submitAndExit(() => saveRotation(namedDraft, newTemplates), rotationId ? null : calendarDate);
+  }
+
+  if (isMissing && !isSubmitting) {
+    return <MissingRecordScreen screenTitle={title} title={t('shifts.rotation.missing')} />;
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={title} exit="close">
+          <Button
+            disabled={form.formState.isSubmitting || isSubmitting}
+            onPress={form.handleSubmit(submitRotation)}
+          >
+            {t('common.save')}
+          </Button>
+        </ScreenHeader>
+      }
+    >
+      <ChipGroup isScrollable>
+        {ROTATION_PRESET_IDS.map((presetId) => (
+          <Chip
+            key={presetId}
+            label={t(`shifts.rotation.presets.${presetId}.label`)}
+            isSelected={presetId === selectedPresetId}
+            onPress={() => applyPreset(presetId)}
+          />
+        ))}
+      </ChipGroup>
+      <PatternEditor
+        rotation={rotation}
+        templates={templates}
+        error={errors.shiftTemplateIds?.message}
+        onChange={(shiftTemplateIds) => setField('shiftTemplateIds', shiftTemplateIds)}
+      />
+      <RotationDateRows draft={draft} lastDateError={errors.lastDate?.message} onChangeDate={changeDate} />
+      <RotationPreview
+        draft={draft}
+        month={month}
+        onChangeMonth={setMonth}
+        resolution={resolution}
+        onChangeResolution={setResolution}
+      />
+      <NameField control={form.control} defaultName={defaultName} />
+      <RowGroup>
+        <CalendarField
+          value={rotation.calendarId}
+          onChange={(calendarId) => setField('calendarId', calendarId)}
+        />
+      </RowGroup>
+      {rotationId && (
+        <Button
+          mode="text"
+          icon="trash-can-outline"
+          isDestructive
+          disabled={isSubmitting}
+          onPress={() => submitAndExit(() => deleteRotation(previousRotation))}
+        >
+          {t('shifts.rotation.delete')}
+        </Button>
+      )}
+    </Screen>
+  );
+}
+
+function NameField({ control, defaultName }) {
+  const customName = useWatch({ control, name: 'customName' });
+  return (
+    <FormTextField
+      control={control}
+      name="customName"
+      label={t('shifts.rotation.name')}
+      value={customName ?? defaultName}
+      errorText={t('shifts.rotation.nameError')}
+      returnKeyType="done"
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import { useClock } from '../../contexts/ClockContext.js';
+import { useTimeFormat } from '../../hooks/useTimeFormat.js';
+import { formatDuration, formatShortDate, joinDetails } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
+
+/** Returns formatters for templates and Work occurrences. */
+export function useShiftText() {
+  const { today } = useClock();
+  const { formatInterval, formatTimeRange } = useTimeFormat();
+
+  function describeTemplate({ startTime, endTime, breakMinutes }) {
+    const breakText =
+      breakMinutes > 0 && t('shifts.breakDuration', { duration: formatDuration(breakMinutes) });
+    return joinDetails([formatTimeRange(startTime, endTime), breakText]);
+  }
+
+  function describeOccurrence(occurrence) {
+    const { title, allDay } = occurrence.event;
+    return allDay ? title : `${title} ${formatInterval(occurrence)}`;
+  }
+
+  function describeDatedOccurrence(occurrence) {
+    return joinDetails([formatShortDate(occurrence.date, today), describeOccurrence(occurrence)]);
+  }
+
+  return { describeTemplate, describeOccurrence, describeDatedOccurrence };
+}
