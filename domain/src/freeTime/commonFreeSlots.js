@@ -2,7 +2,9 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import { isShift } from '../events/classification.js';
 import { isNightShift } from '../shifts/hours.js';
-import { addDaysToDate } from '../time/dates.js';
+import { addDaysToDate, listDates } from '../time/dates.js';
+import { hasOverlap } from '../time/intervals.js';
+import { getWindow } from '../time/zones.js';
 import { findFreeSlots } from './freeSlots.js';
 
 const SLEEP_DURATION_MS = 8 * millisecondsInHour;
@@ -10,8 +12,8 @@ const START_TIME_STEP_MS = 15 * millisecondsInMinute;
 
 /** Extends `range` to the dates whose occurrences can affect its free slots. */
 export function getFreeTimeInputRange({ startDate, endDate }) {
-  // A night shift can end on the day before a free window, and a window can cross midnight.
-  return { startDate: addDaysToDate(startDate, -1), endDate: addDaysToDate(endDate, 1) };
+  // A free window can cross midnight at either end, and a night shift can end on the day before one.
+  return { startDate: addDaysToDate(startDate, -2), endDate: addDaysToDate(endDate, 1) };
 }
 
 /** Rounds `nowMs` up to a quarter of an hour, the earliest start that is still worth suggesting. */
@@ -50,4 +52,11 @@ export function findCommonFreeSlots(occurrences, options) {
       markSlotAfterNightShift({ date, ...slot }, sleepIntervals),
     ),
   );
+}
+
+/** Returns the common slots that overlap `range`, including those of the previous day's free window. */
+export function findFreeSlotsInRange(occurrences, range, options) {
+  const dates = listDates(addDaysToDate(range.startDate, -1), range.endDate);
+  const window = getWindow(range, options.timeZone);
+  return findCommonFreeSlots(occurrences, { ...options, dates }).filter((slot) => hasOverlap(slot, window));
 }

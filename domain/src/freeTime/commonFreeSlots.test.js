@@ -3,16 +3,16 @@ import { test } from 'node:test';
 
 import { buildEvent, buildShift, expandDateRange } from '../../../test/support/records.js';
 import { getZonedTime, toInstantMs } from '../time/zones.js';
-import { findCommonFreeSlots, getEarliestStartMs, getFreeTimeInputRange } from './commonFreeSlots.js';
+import { findFreeSlotsInRange, getEarliestStartMs, getFreeTimeInputRange } from './commonFreeSlots.js';
 
 const DATE = '2027-01-12';
 const TIME_ZONE = 'America/New_York';
 const NIGHT_SHIFT = buildShift({ date: '2027-01-11', startTime: '19:00', endTime: '07:00' });
 
 function findSlots(events, options) {
-  const { startDate, endDate } = getFreeTimeInputRange({ startDate: DATE, endDate: '2027-01-13' });
-  return findCommonFreeSlots(expandDateRange(events, startDate, endDate), {
-    dates: [DATE],
+  const range = { startDate: DATE, endDate: '2027-01-13' };
+  const { startDate, endDate } = getFreeTimeInputRange(range);
+  return findFreeSlotsInRange(expandDateRange(events, startDate, endDate), range, {
     timeZone: TIME_ZONE,
     freeWindowStart: '08:00',
     freeWindowEnd: '22:00',
@@ -68,4 +68,10 @@ test('a slot in progress starts at the next quarter of an hour', () => {
   const earliestStartMs = getEarliestStartMs(toInstantMs(DATE, '09:41', TIME_ZONE));
 
   assert.deepEqual(findSlots([], { earliestStartMs }).map(formatSlot), ['09:45-22:00']);
+});
+
+test("includes the previous day's slot when the window crosses midnight", () => {
+  const slots = findSlots([], { freeWindowStart: '20:00', freeWindowEnd: '02:00' });
+
+  assert.deepEqual(slots.map(({ date }) => date), ['2027-01-11', DATE]);
 });

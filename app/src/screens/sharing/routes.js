@@ -1,1 +1,4 @@
-export const sharingRoutes = {};
+import { FindTimeScreen } from './findTime/FindTimeScreen.js';
+import { SharedCalendarScreen } from './sharedCalendar/SharedCalendarScreen.js';
+
+export const sharingRoutes = { SharedCalendar: SharedCalendarScreen, FindTime: FindTimeScreen };

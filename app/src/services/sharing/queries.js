@@ -1,5 +1,5 @@
 // Every query key starts with the user's id, so one account never reads another's cache.
-import { addDaysToDate, getMonthRange } from '@daymoon/domain';
+import { addDaysToDate, getMonth, getMonthRange } from '@daymoon/domain';
 
 // A month's query also covers each week that touches the month (6 days), a free window that starts
 // on the day before that week, and a night shift that ends before that window.
@@ -17,6 +17,16 @@ export function getSharedEventsKey(userId, shareId) {
 /** `shareId` and `month` are `undefined` for the share list. */
 export function parseQueryKey([userId, , shareId, month]) {
   return { userId, shareId, month };
+}
+
+/**
+ * Returns the month whose query covers `range`, which is a day, a week or a month. A week in two
+ * months takes the one nearer to `today`, because that one is more likely to be available offline.
+ */
+export function selectQueryMonth({ startDate, endDate }, today) {
+  const lastDate = addDaysToDate(endDate, -1);
+  if (lastDate < today) return getMonth(lastDate);
+  return getMonth(startDate > today ? startDate : today);
 }
 
 /** Returns the query options for one `month` of an accepted incoming `share`. */
