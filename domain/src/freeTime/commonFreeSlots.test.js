@@ -73,5 +73,8 @@ test('a slot in progress starts at the next quarter of an hour', () => {
 test("includes the previous day's slot when the window crosses midnight", () => {
   const slots = findSlots([], { freeWindowStart: '20:00', freeWindowEnd: '02:00' });
 
-  assert.deepEqual(slots.map(({ date }) => date), ['2027-01-11', DATE]);
+  assert.deepEqual(
+    slots.map(({ date }) => date),
+    ['2027-01-11', DATE],
+  );
 });

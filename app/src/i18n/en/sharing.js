@@ -71,7 +71,8 @@ export const sharing = {
   },
   inviteCode: {
     title: 'Send the invite code',
-    explanation: '%{email} is new to Daymoon. They sign up with that address, then enter this code to accept.',
+    explanation:
+      '%{email} is new to Daymoon. They sign up with that address, then enter this code to accept.',
     send: 'Send code',
     failed: 'Could not open your sharing apps. Pass the code on yourself.',
     message:

@@ -23,7 +23,8 @@ function SignInPrompt() {
 function FirstSyncStatus() {
   const { sync } = useServices();
   const { error, isSyncing } = useObservable(sync);
-  if (isSyncing || !error) return <ActivityIndicator aria-label={t('common.loading')} style={styles.spinner} />;
+  if (isSyncing || !error)
+    return <ActivityIndicator aria-label={t('common.loading')} style={styles.spinner} />;
   return (
     <EmptyState
       icon="cloud-off-outline"

@@ -43,7 +43,9 @@ function FreeDay({ slots, isTentative, ...dayProps }) {
       {...dayProps}
     >
       <Text variant="labelSmall" numberOfLines={1} maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}>
-        {t(isTentative ? 'sharing.findTime.tentativeHours' : 'sharing.findTime.hours', { hours: hours || '½' })}
+        {t(isTentative ? 'sharing.findTime.tentativeHours' : 'sharing.findTime.hours', {
+          hours: hours || '½',
+        })}
       </Text>
     </MiniDay>
   );

@@ -21,8 +21,13 @@ import { GroupAvailability } from './GroupAvailability.js';
 /** Starts with everyone selected, up to the limit. An owner whose shares end leaves the selection. */
 function useOwnerSelection(owners) {
   const { showSnackbar } = useFeedback();
-  const [selectedIds, setSelectedIds] = useState(() => owners.slice(0, MAX_COMPARED_OWNERS).map(({ id }) => id));
-  const selectedOwners = useMemo(() => owners.filter(({ id }) => selectedIds.includes(id)), [owners, selectedIds]);
+  const [selectedIds, setSelectedIds] = useState(() =>
+    owners.slice(0, MAX_COMPARED_OWNERS).map(({ id }) => id),
+  );
+  const selectedOwners = useMemo(
+    () => owners.filter(({ id }) => selectedIds.includes(id)),
+    [owners, selectedIds],
+  );
 
   function toggleOwner(ownerId) {
     const otherIds = selectedOwners.map(({ id }) => id).filter((id) => id !== ownerId);

@@ -15,7 +15,9 @@ const TITLE_INSET = 68;
 
 function SuggestionRow({ suggestion, owners }) {
   const { colors } = useTheme();
-  const missingNames = owners.filter(({ id }) => suggestion.missingOwnerIds.includes(id)).map(({ name }) => name);
+  const missingNames = owners
+    .filter(({ id }) => suggestion.missingOwnerIds.includes(id))
+    .map(({ name }) => name);
 
   return (
     <View>

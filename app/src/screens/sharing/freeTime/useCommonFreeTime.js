@@ -19,7 +19,11 @@ export function useCommonFreeTime(owner, range, earliestStartMs) {
 
   const freeSlots = useMemo(() => {
     if (!schedule) return [];
-    return findFreeSlotsInRange([...ownOccurrences, ...schedule.occurrences], { startDate, endDate }, options);
+    return findFreeSlotsInRange(
+      [...ownOccurrences, ...schedule.occurrences],
+      { startDate, endDate },
+      options,
+    );
   }, [schedule, ownOccurrences, startDate, endDate, options]);
 
   return { schedule, ownOccurrences, freeSlots, ...status };

@@ -9,10 +9,16 @@ import { SPACING } from '../../../constants/tokens.js';
 import { t } from '../../../i18n/index.js';
 import { CalendarOptions } from './CalendarOptions.js';
 
-const DETAIL_LEVEL_OPTIONS = ['full', 'busy'].map((value) => ({ value, label: t(`sharing.detailLevels.${value}`) }));
+const DETAIL_LEVEL_OPTIONS = ['full', 'busy'].map((value) => ({
+  value,
+  label: t(`sharing.detailLevels.${value}`),
+}));
 
 export function InviteFields({ control, isAddressFixed }) {
-  const { value: detailLevel, onChange: setDetailLevel } = useController({ control, name: 'detailLevel' }).field;
+  const { value: detailLevel, onChange: setDetailLevel } = useController({
+    control,
+    name: 'detailLevel',
+  }).field;
 
   return (
     <View style={styles.fields}>

@@ -13,7 +13,12 @@ export function InviteSheet({ isVisible, recipient, codeShare, control, onSubmit
 
   if (codeShare) {
     return (
-      <Sheet isVisible={isVisible} title={t('sharing.inviteCode.title')} onClose={onClose} onHidden={onHidden}>
+      <Sheet
+        isVisible={isVisible}
+        title={t('sharing.inviteCode.title')}
+        onClose={onClose}
+        onHidden={onHidden}
+      >
         <InviteCodeDetails share={codeShare} onDone={onClose} />
       </Sheet>
     );
@@ -32,7 +37,9 @@ export function InviteSheet({ isVisible, recipient, codeShare, control, onSubmit
     <Sheet
       isVisible={isVisible}
       isPadded={false}
-      title={recipient ? t('sharing.invite.shareBackTitle', { name: recipient.name }) : t('sharing.invite.title')}
+      title={
+        recipient ? t('sharing.invite.shareBackTitle', { name: recipient.name }) : t('sharing.invite.title')
+      }
       footer={footer}
       onClose={() => !isSubmitting && onClose()}
       onHidden={onHidden}

@@ -56,7 +56,9 @@ export function useInviteSheet() {
       return;
     }
     setState({ ...state, hasInvited: true, isVisible: false });
-    showSnackbar({ message: t('sharing.invite.sent', { name: state.recipient?.name ?? share.recipientEmail }) });
+    showSnackbar({
+      message: t('sharing.invite.sent', { name: state.recipient?.name ?? share.recipientEmail }),
+    });
   }
 
   async function submitInvite(invite) {

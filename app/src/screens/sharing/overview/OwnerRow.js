@@ -34,7 +34,11 @@ export function OwnerRow({ owner, onShareBack }) {
       left={<Avatar name={owner.name} />}
       title={owner.name}
       subtitle={
-        freeTodayText ? <Text style={[styles.freeToday, { color: colors.onFreeTime }]}>{subtitle}</Text> : subtitle
+        freeTodayText ? (
+          <Text style={[styles.freeToday, { color: colors.onFreeTime }]}>{subtitle}</Text>
+        ) : (
+          subtitle
+        )
       }
       accessory={onShareBack ? null : undefined}
       onPress={() => navigation.navigate('SharedCalendar', { ownerId: owner.id })}

@@ -3,7 +3,12 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 import { SwitchIndicator } from '../../../components/SwitchIndicator.js';
-import { CONTROL_MAX_FONT_SCALE, MIN_TOUCH_SIZE, PRESSED_OPACITY, SPACING } from '../../../constants/tokens.js';
+import {
+  CONTROL_MAX_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  PRESSED_OPACITY,
+  SPACING,
+} from '../../../constants/tokens.js';
 import { useRecord } from '../../../contexts/StoreContext.js';
 import { useCommit } from '../../../hooks/useCommit.js';
 import { t } from '../../../i18n/index.js';

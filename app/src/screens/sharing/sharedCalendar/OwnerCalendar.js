@@ -94,4 +94,6 @@ export function OwnerCalendar({ owner }) {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: SPACING.sm, paddingHorizontal: SPACING.sm, paddingTop: 0 } });
+const styles = StyleSheet.create({
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.sm, paddingTop: 0 },
+});

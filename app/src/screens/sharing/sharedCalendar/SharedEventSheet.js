@@ -27,7 +27,11 @@ function TimeRow({ occurrence }) {
     : joinDetails([formatInterval(occurrence), formatDuration(getDurationMinutes(occurrence))]);
 
   return (
-    <ListRow left={<IconTile icon="clock-outline" color={colors.onSurfaceVariant} />} title={dates} subtitle={times} />
+    <ListRow
+      left={<IconTile icon="clock-outline" color={colors.onSurfaceVariant} />}
+      title={dates}
+      subtitle={times}
+    />
   );
 }
 

@@ -18,7 +18,9 @@ export const SharedWeek = memo(function SharedWeek({ owner, startDate, isOverlay
   const { schedule, ownOccurrences, freeSlots, hasError } = useCommonFreeTime(owner, range);
 
   if (!schedule) {
-    const placeholder = <SchedulePlaceholder hasError={hasError} errorTitle={t('sharing.view.weekUnavailable')} />;
+    const placeholder = (
+      <SchedulePlaceholder hasError={hasError} errorTitle={t('sharing.view.weekUnavailable')} />
+    );
     return <WeekGrid startDate={startDate} placeholder={placeholder} />;
   }
 
