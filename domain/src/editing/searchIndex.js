@@ -1,11 +1,12 @@
 // A search entry is `{ key, typeId, date, startMs, isUpcoming, noteText, searchText }`, with an
-// `occurrence` or a `poopLogId` where it has one. `date` is in the viewer's zone.
+// `occurrence` or a `poopLogId` where it has one. `date` is the calendar day that shows it.
 import { filterVisibleEvents } from '../events/classification.js';
 import { parseNoteId } from '../events/notes.js';
 import { PERIOD_TYPE_ID, POOP_TYPE_ID } from '../records/builtInRecords.js';
 import { expandEvents, getFirstOccurrence, getOccurrenceKey } from '../recurrence/expandEvents.js';
 import { listSeriesDates } from '../recurrence/series.js';
 import { findNextDate } from '../shifts/futureShifts.js';
+import { getPoopLogDate } from '../stats/index.js';
 import { addDaysToDate } from '../time/dates.js';
 import { getWindow, getZonedDate, toInstantMs } from '../time/zones.js';
 import { findOccurrence } from './draftOccurrences.js';
@@ -16,9 +17,10 @@ function findNearestOccurrence(event, { today, todayWindow, timeZone }) {
   if (!event.recurrence) return getFirstOccurrence(event, timeZone);
   const [todayOccurrence] = expandEvents([event], todayWindow);
   if (todayOccurrence) return todayOccurrence;
+  const boundaryDate = getZonedDate(todayWindow.endMs - 1, event.allDay ? timeZone : event.tz);
   const date =
-    findNextDate(event, today) ??
-    listSeriesDates(event, { endDate: today }).findLast(
+    findNextDate(event, boundaryDate) ??
+    listSeriesDates(event, { endDate: boundaryDate }).findLast(
       (pastDate) => !event.exceptionDates.includes(pastDate),
     );
   return date ? findOccurrence(event, date, timeZone) : null;
@@ -64,20 +66,18 @@ function listHealthEntries({ periodLogs, poopLogs }, { today, timeZone }) {
     noteText: note,
     searchText: normalizeSearchText(note),
   });
-  const periodEntries = periodLogs
-    .filter(hasNote)
-    .map((log) =>
-      buildEntry(log, {
-        typeId: PERIOD_TYPE_ID,
-        date: log.date,
-        startMs: toInstantMs(log.date, '00:00', timeZone),
-      }),
-    );
+  const periodEntries = periodLogs.filter(hasNote).map((log) =>
+    buildEntry(log, {
+      typeId: PERIOD_TYPE_ID,
+      date: log.date,
+      startMs: toInstantMs(log.date, '00:00', timeZone),
+    }),
+  );
   const poopEntries = poopLogs.filter(hasNote).map((log) => {
     const startMs = Date.parse(log.at);
     return buildEntry(log, {
       typeId: POOP_TYPE_ID,
-      date: getZonedDate(startMs, log.tz),
+      date: getPoopLogDate(log),
       startMs,
       poopLogId: log.id,
     });

@@ -6,7 +6,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { SWATCHES } from '../../constants/tokens.js';
 import { useRecord, useRecords, useStore } from '../../contexts/StoreContext.js';
 import { useCommit } from '../../hooks/useCommit.js';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard.js';
+import { useEditorCompletion } from '../../hooks/useEditorCompletion.js';
 import { t } from '../../i18n/index.js';
 
 // The swatches before green are close to the colours of the built-in records.
@@ -27,30 +27,28 @@ export function useCategoryForm({ collection, id, defaultFields, planSave }) {
   const records = useRecords(collection);
   const record = useRecord(collection, id);
   const [initialValues] = useState({ name: '', color: suggestColor(records), ...defaultFields, ...record });
-  const [isFinishing, setIsFinishing] = useState(false);
   const { control, formState, handleSubmit, setValue } = useForm({
     defaultValues: initialValues,
     resolver: zodResolver(createCategoryFormSchema(records, initialValues.name)),
   });
   const values = useWatch({ control });
-  const closeScreen = useUnsavedChangesGuard(formState.isDirty);
-
-  async function finishEditing(planChanges, options) {
-    setIsFinishing(true);
-    if (await commit(planChanges, options)) closeScreen();
-    else setIsFinishing(false);
-  }
+  const { isFinishing, finishEditing } = useEditorCompletion(formState.isDirty);
 
   // Only the edited fields are written. A record that another device deleted meanwhile gets a new id.
-  const saveRecord = handleSubmit((validValues) =>
-    finishEditing(
-      ({ createId }) => {
-        const baseRecord = store.getRecord(collection, id) ?? { ...initialValues, id: createId() };
-        return planSave({ ...baseRecord, ...pickChangedValues(validValues, initialValues) });
-      },
-      { message: t('categories.saved', { name: validValues.name }) },
-    ),
-  );
+  function saveValues(validValues) {
+    function planChanges({ createId }) {
+      const baseRecord = store.getRecord(collection, id) ?? { ...initialValues, id: createId() };
+      return planSave({ ...baseRecord, ...pickChangedValues(validValues, initialValues) });
+    }
+    return finishEditing(() =>
+      commit(planChanges, { message: t('categories.saved', { name: validValues.name }) }),
+    );
+  }
+
+  function deleteRecord(planDeletion) {
+    const message = t('categories.deleted', { name: record.name });
+    return finishEditing(() => commit(planDeletion, { message, canUndo: true }));
+  }
 
   return {
     record,
@@ -59,8 +57,7 @@ export function useCategoryForm({ collection, id, defaultFields, planSave }) {
     nameError: formState.errors.name,
     isSubmitting: formState.isSubmitting || isFinishing,
     setField: (name, value) => setValue(name, value, { shouldDirty: true }),
-    saveRecord,
-    deleteRecord: (planDeletion) =>
-      finishEditing(planDeletion, { message: t('categories.deleted', { name: record.name }), canUndo: true }),
+    saveRecord: handleSubmit(saveValues),
+    deleteRecord,
   };
 }

@@ -1,5 +1,4 @@
 import { getDefaultTitle, isWorkDraft } from '@daymoon/domain';
-import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,7 +11,7 @@ import { FormTextField } from '../../components/TextField.js';
 import { SPACING } from '../../constants/tokens.js';
 import { useFeedback } from '../../contexts/FeedbackContext.js';
 import { useRecordsById } from '../../contexts/StoreContext.js';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard.js';
+import { useEditorCompletion } from '../../hooks/useEditorCompletion.js';
 import { t } from '../../i18n/index.js';
 import { DetailFields } from './DetailFields.js';
 import { OverlapNotice, TimeZoneNotice } from './DraftNotices.js';
@@ -28,14 +27,7 @@ export function EventForm({ heading, draftForm, typeSelector, occurrence, onSave
   const eventTypesById = useRecordsById('eventTypes');
   const { showSnackbar } = useFeedback();
   const { isDirty, isSubmitting } = useFormState({ control });
-  const closeScreen = useUnsavedChangesGuard(isDirty);
-  const [isFinishing, setIsFinishing] = useState(false);
-
-  async function finishEditing(runAction) {
-    setIsFinishing(true);
-    if (await runAction()) closeScreen();
-    else setIsFinishing(false);
-  }
+  const { isFinishing, finishEditing } = useEditorCompletion(isDirty);
 
   const saveDraft = handleSubmit(
     (validDraft) => finishEditing(() => onSave(validDraft)),
