@@ -6,6 +6,8 @@ const TRANSFORMED_PACKAGES = [
   '@expo',
   '@react-navigation',
   'standard-navigation',
+  '@exodus/bytes',
+  '@noble/hashes',
 ];
 
 function createProject(platform) {

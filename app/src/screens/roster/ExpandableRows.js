@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { useTheme } from 'react-native-paper';
+
+import { ListRow } from '../../components/ListRow.js';
+import { RowGroup } from '../../components/Section.js';
+import { t } from '../../i18n/index.js';
+
+const PAGE_SIZE = 50;
+
+/** A `RowGroup` that shows the first of any number of `items`, and more on request. */
+export function ExpandableRows({ title, items, initialCount = 5, renderItem }) {
+  const { colors } = useTheme();
+  const [visibleCount, setVisibleCount] = useState(initialCount);
+  if (items.length === 0) return null;
+
+  const hiddenCount = items.length - visibleCount;
+  return (
+    <RowGroup title={title}>
+      {items.slice(0, visibleCount).map(renderItem)}
+      {hiddenCount > 0 && (
+        <ListRow
+          icon="chevron-down"
+          title={t('roster.showMore', { count: Math.min(hiddenCount, PAGE_SIZE) })}
+          titleColor={colors.link}
+          accessory={null}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,50 @@
+import { getMonthRange } from '@daymoon/domain';
+import { getDifferencesByDate, getPreviewMonth } from '@daymoon/domain/import';
+import { useMemo, useState } from 'react';
+
+import { useClock } from '../../contexts/ClockContext.js';
+import { AnswerRows } from './AnswerRows.js';
+import { DifferenceRows } from './DifferenceRows.js';
+import { AdjustedEntryRows, SkippedEntryRows } from './EntryRows.js';
+import { ImportFooter } from './ImportFooter.js';
+import { ImportStepLayout } from './ImportStepLayout.js';
+import { PreviewMonth } from './PreviewMonth.js';
+import { PreviewNotices } from './PreviewNotices.js';
+import { TargetRows } from './TargetRows.js';
+import { useImportPlan } from './useImportPlan.js';
+
+export function PreviewStep({ file, roster, target, onChangeTarget, onReopenQuestion }) {
+  const { today, timeZone } = useClock();
+  const { plan, commitImport } = useImportPlan(roster, target);
+  const firstMonth = useMemo(() => getPreviewMonth(plan, roster.events, today), [plan, roster, today]);
+  const [{ month = firstMonth, selectedDate }, setView] = useState({});
+  const differencesByDate = useMemo(
+    () => getDifferencesByDate(plan, getMonthRange(month), timeZone),
+    [plan, month, timeZone],
+  );
+  const affectsEarlierImport = !target.shouldReplace || plan.counts.changed + plan.counts.removed > 0;
+
+  return (
+    <ImportStepLayout
+      file={file}
+      footer={<ImportFooter plan={plan} target={target} month={firstMonth} onCommit={commitImport} />}
+    >
+      <PreviewNotices plan={plan} />
+      <TargetRows target={target} hasReplaceOption={affectsEarlierImport} onChange={onChangeTarget} />
+      {plan.changes.length + plan.counts.unchanged > 0 && (
+        <PreviewMonth
+          month={month}
+          counts={plan.counts}
+          differencesByDate={differencesByDate}
+          selectedDate={selectedDate}
+          onChangeMonth={(nextMonth) => setView({ month: nextMonth })}
+          onSelectDate={(date) => setView({ month, selectedDate: date })}
+        />
+      )}
+      <DifferenceRows month={month} differencesByDate={differencesByDate} selectedDate={selectedDate} />
+      <SkippedEntryRows entries={plan.skippedEntries} />
+      <AdjustedEntryRows notices={roster.notices} />
+      <AnswerRows questions={roster.questions} onReopenQuestion={onReopenQuestion} />
+    </ImportStepLayout>
+  );
+}
