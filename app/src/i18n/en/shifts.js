@@ -4,7 +4,6 @@ export const shifts = {
   shiftCount: { one: '1 shift', other: '%{count} shifts' },
   paidDuration: '%{duration} paid',
   breakDuration: '%{duration} break',
-  allDay: 'All day',
   tab: {
     templates: 'My shifts',
     noTemplates: 'Save the times you work once, then add them to any day with a tap.',
@@ -51,8 +50,7 @@ export const shifts = {
   },
   quotedName: '“%{name}”',
   missingMessage: 'It was removed on another phone.',
-  day: { newShift: 'new: %{shift}', existing: 'already has %{shift}', conflict: 'overlaps' },
-  legend: { new: 'New', existing: 'Already on your calendar' },
+  day: { existing: 'already has %{shift}', conflict: 'overlaps' },
   conflicts: {
     shiftTitle: { one: '1 day already has a shift', other: '%{count} days already have a shift' },
     timeOffTitle: { one: '1 day is already time off', other: '%{count} days are already time off' },
@@ -75,7 +73,7 @@ export const shifts = {
     replacedCount: '%{count} replaced',
     dayLimit: 'You can add up to %{count} days at a time. Add these, then carry on.',
     overlap: '“%{label}” would overlap the “%{otherLabel}” you picked for %{date}.',
-    added: { zero: 'No shifts added', one: '1 shift added', other: '%{count} shifts added' },
+    added: { one: '1 shift added', other: '%{count} shifts added' },
   },
   rotation: {
     new: 'New rotation',
@@ -137,7 +135,6 @@ export const shifts = {
     changeTitle: 'Change “%{title}” to',
     moveTitle: 'Move “%{title}” to',
     dayOffTitle: 'Take %{date} off',
-    movesToCalendar: 'Moves to %{name}',
     changed: 'Changed to “%{label}”',
     moved: 'Moved to %{date}',
     conflictTitle: 'That time is already taken',

@@ -10,18 +10,18 @@ import { useShiftText } from './useShiftText.js';
 
 const MAX_MARK_COUNT = 2;
 
-/** New shifts fill the whole day. Stored shifts and time off are small badges under the number. */
-export function ShiftDay({ newShifts, existingOccurrences, templates, ...dayProps }) {
+/** Selected shifts fill the whole day. Other shifts and time off are small badges under the number. */
+export function ShiftDay({ selectedShifts, existingOccurrences, templates, ...dayProps }) {
   const theme = useTheme();
   const { describeOccurrence } = useShiftText();
   const getAppearance = (occurrence) => getOccurrenceAppearance(theme, occurrence, templates);
-  const { backgroundColor, textColor } = newShifts.length > 0 ? getAppearance(newShifts[0]) : {};
-  const markedShifts = newShifts.slice(0, MAX_MARK_COUNT);
+  const { backgroundColor, textColor } = selectedShifts.length > 0 ? getAppearance(selectedShifts[0]) : {};
+  const markedShifts = selectedShifts.slice(0, MAX_MARK_COUNT);
   const markedOccurrences = existingOccurrences.slice(0, MAX_MARK_COUNT - markedShifts.length);
   const hasSingleMark = markedShifts.length + markedOccurrences.length === 1;
 
   const description = [
-    ...newShifts.map((shift) => t('shifts.day.newShift', { shift: describeOccurrence(shift) })),
+    ...selectedShifts.map(describeOccurrence),
     ...existingOccurrences.map((shift) => t('shifts.day.existing', { shift: describeOccurrence(shift) })),
     ...(dayProps.isFlagged ? [t('shifts.day.conflict')] : []),
   ].join(', ');

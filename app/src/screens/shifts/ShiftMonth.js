@@ -11,11 +11,11 @@ function isMarkedOnDate(occurrence, date, timeZone) {
   return date >= startDate && date < endDate;
 }
 
-/** A month that shows unsaved `newShifts` beside the Work occurrences among the stored `occurrences`. */
+/** A month that highlights `selectedShifts`, the ones being edited, and marks the Work `occurrences`. */
 export function ShiftMonth({
   month,
   onChangeMonth,
-  newShifts = [],
+  selectedShifts = [],
   occurrences,
   conflicts = [],
   templates,
@@ -25,11 +25,11 @@ export function ShiftMonth({
   const workOccurrences = occurrences.filter(isWorkOccurrence);
 
   function renderDay(date) {
-    const dayShifts = newShifts.filter((shift) => shift.date === date);
+    const dayShifts = selectedShifts.filter((shift) => shift.date === date);
     return (
       <ShiftDay
         date={date}
-        newShifts={dayShifts}
+        selectedShifts={dayShifts}
         existingOccurrences={workOccurrences.filter((occurrence) =>
           isMarkedOnDate(occurrence, date, timeZone),
         )}

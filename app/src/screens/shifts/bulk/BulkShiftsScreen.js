@@ -116,7 +116,7 @@ function BulkShiftsForm({ templates, initialMonth }) {
         <ShiftMonth
           month={month}
           onChangeMonth={setMonth}
-          newShifts={selectedShifts}
+          selectedShifts={selectedShifts}
           occurrences={view.occurrences}
           conflicts={conflicts}
           templates={templates}

@@ -43,7 +43,7 @@ export function RotationPreview({ draft, month, onChangeMonth, resolution, onCha
           <ShiftMonth
             month={month}
             onChangeMonth={onChangeMonth}
-            newShifts={[...keptOccurrences.filter(isPatternShift), ...newShifts]}
+            selectedShifts={[...keptOccurrences.filter(isPatternShift), ...newShifts]}
             occurrences={keptOccurrences.filter((occurrence) => !isPatternShift(occurrence))}
             conflicts={conflicts}
             templates={templates}
