@@ -1,0 +1,54 @@
+import { pressControls, test } from '../browser/fixtures.js';
+import { CROWDED_RECORDS, SIX_WEEK_RECORDS, TYPICAL_RECORDS } from './calendarRecords.js';
+import { captureScreen } from './captureScreen.js';
+
+test('empty calendar', async ({ openApp }) => {
+  const page = await openApp();
+  await captureScreen(page, 'calendar-month-empty', 'No events yet');
+  await pressControls(page, 'Week');
+  await captureScreen(page, 'calendar-week-empty', 'Mon');
+  await pressControls(page, 'Friday 8 January');
+  await captureScreen(page, 'calendar-day-empty', 'Nothing planned');
+  await pressControls(page, 'Add Day shift');
+  await captureScreen(page, 'calendar-day-shift-added', 'Day shift added');
+});
+
+test('month and week', async ({ openApp }) => {
+  const page = await openApp({ records: TYPICAL_RECORDS });
+  await captureScreen(page, 'calendar-month', 'Night shift');
+  await pressControls(page, 'Week');
+  await captureScreen(page, 'calendar-week', 'Dinner');
+  await pressControls(page, 'Next week', 'Next week');
+  await captureScreen(page, 'calendar-week-all-day', 'Cabin with Sam');
+});
+
+test('day detail', async ({ openApp }) => {
+  const page = await openApp({ records: TYPICAL_RECORDS });
+  await pressControls(page, 'Friday 8 January');
+  await captureScreen(page, 'calendar-day', 'Covering ward 4');
+  await pressControls(page, 'Next day', 'Next day');
+  await captureScreen(page, 'calendar-day-continued', 'Continued from Saturday');
+  await pressControls(page, 'Back', 'Thursday 21 January');
+  await captureScreen(page, 'calendar-day-time-off', 'Day 2 of 2');
+});
+
+test('month picker and a six-week month', async ({ openApp }) => {
+  const page = await openApp({ records: SIX_WEEK_RECORDS });
+  await pressControls(page, 'Choose month');
+  await captureScreen(page, 'calendar-month-picker', 'Go to month');
+  await pressControls(page, 'Choose year');
+  await captureScreen(page, 'calendar-year-picker', '2030');
+  await pressControls(page, '2027', 'May 2027');
+  await captureScreen(page, 'calendar-month-six-weeks', 'May 2027');
+});
+
+test('very long text and very many items', async ({ openApp }) => {
+  const page = await openApp({ records: CROWDED_RECORDS });
+  await captureScreen(page, 'calendar-month-crowded', 'in 9 min');
+  await pressControls(page, 'Week');
+  await captureScreen(page, 'calendar-week-crowded', 'Dinner');
+  await pressControls(page, 'Friday 8 January');
+  await captureScreen(page, 'calendar-day-crowded', 'Covering ward 4');
+  await page.getByText(/^Show \d+ more/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'calendar-day-crowded-list', /^Show \d+ more/);
+});
