@@ -13,7 +13,7 @@ import { findOccurrence } from './draftOccurrences.js';
 import { normalizeSearchText } from './searchText.js';
 
 /** Returns the next occurrence of a series, the last one of a series that has ended, or `null`. */
-function findNearestOccurrence(event, { today, todayWindow, timeZone }) {
+function findNearestOccurrence(event, { todayWindow, timeZone }) {
   if (!event.recurrence) return getFirstOccurrence(event, timeZone);
   const [todayOccurrence] = expandEvents([event], todayWindow);
   if (todayOccurrence) return todayOccurrence;

@@ -20,6 +20,7 @@ export const common = {
   listPair: '%{first} and %{last}',
   saveFailed: 'Could not save. Nothing was changed. Free up some space on your phone and try again.',
   invalidChange: 'Could not save: this goes past what Daymoon can store. Nothing was changed.',
+  missingRecord: 'It was removed on another phone.',
   pickerFailed: 'Could not open the picker. Try again.',
   loadFailed: {
     title: 'Could not open your calendar',

@@ -69,7 +69,6 @@ export const editor = {
   },
   missing: {
     title: 'This event is no longer here',
-    message: 'It was deleted or moved, perhaps on another phone.',
     whileEditing: 'It was deleted or moved on another phone. Save to add this one again.',
   },
   discardLog: { title: 'Discard this %{name} entry?' },

@@ -49,7 +49,6 @@ export const shifts = {
     missing: 'This shift was deleted',
   },
   quotedName: '“%{name}”',
-  missingMessage: 'It was removed on another phone.',
   day: { existing: 'already has %{shift}', conflict: 'overlaps' },
   conflicts: {
     shiftTitle: { one: '1 day already has a shift', other: '%{count} days already have a shift' },

@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { useFeedback } from '../../contexts/FeedbackContext.js';
 import { useSession } from '../../contexts/ServicesContext.js';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard.js';
+import { useEditorCompletion } from '../../hooks/useEditorCompletion.js';
 import { t } from '../../i18n/index.js';
 import { setFormError } from './errorTexts.js';
 
@@ -17,17 +17,20 @@ export function AccountFormScreen({ title, form, successMessage, onSave, childre
   const { api } = useSession();
   const { showSnackbar } = useFeedback();
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
-  const closeScreen = useUnsavedChangesGuard(isDirty);
+  const { finishEditing } = useEditorCompletion(isDirty);
 
   async function saveFields(fields) {
     try {
       await onSave(api, fields);
       showSnackbar({ message: successMessage });
-      closeScreen();
+      return true;
     } catch (error) {
       setFormError(form, error);
+      return false;
     }
   }
+
+  const submitForm = form.handleSubmit((fields) => finishEditing(() => saveFields(fields)));
 
   return (
     <Screen
@@ -36,7 +39,7 @@ export function AccountFormScreen({ title, form, successMessage, onSave, childre
           <Button
             loading={isSubmitting}
             disabled={isSubmitting || isSubmitSuccessful}
-            onPress={api ? form.handleSubmit(saveFields) : () => navigation.navigate('SignIn')}
+            onPress={api ? submitForm : () => navigation.navigate('SignIn')}
           >
             {t('common.save')}
           </Button>

@@ -1,9 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button.js';
 import { ColorPicker } from '../../components/ColorPicker.js';
-import { Screen } from '../../components/Screen.js';
-import { ScreenHeader } from '../../components/ScreenHeader.js';
+import { EditorScreen } from '../../components/EditorScreen.js';
 import { RowGroup } from '../../components/Section.js';
 import { FormTextField } from '../../components/TextField.js';
 import { SPACING } from '../../constants/tokens.js';
@@ -12,19 +10,11 @@ import { CategoryIcon } from './CategoryIcon.js';
 
 /** The screen for the result of `useCategoryForm`: the name, `optionRow`, the colour, then `children`. */
 export function CategoryForm({ heading, form, optionRow, children }) {
-  const { record, values, control, nameError, isSubmitting, setField, saveRecord } = form;
+  const { record, values, control, nameError, isFinishing, setField, saveRecord } = form;
   const nameErrorKey = nameError?.message === 'duplicateName' ? 'duplicateName' : 'name';
 
   return (
-    <Screen
-      header={
-        <ScreenHeader title={heading} exit="close">
-          <Button disabled={isSubmitting} onPress={saveRecord}>
-            {t('common.save')}
-          </Button>
-        </ScreenHeader>
-      }
-    >
+    <EditorScreen title={heading} isSaveDisabled={isFinishing} onSave={saveRecord}>
       <View style={styles.identity}>
         <View style={styles.preview}>
           <CategoryIcon category={values} />
@@ -44,7 +34,7 @@ export function CategoryForm({ heading, form, optionRow, children }) {
         <ColorPicker value={values.color} onChange={(color) => setField('color', color)} />
       </RowGroup>
       {children}
-    </Screen>
+    </EditorScreen>
   );
 }
 

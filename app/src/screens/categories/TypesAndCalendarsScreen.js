@@ -1,9 +1,8 @@
 import { createPutChange, getDefaultCalendar, isHealthType } from '@daymoon/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, StyleSheet } from 'react-native';
-import { useTheme } from 'react-native-paper';
 
-import { IconTile } from '../../components/IconTile.js';
+import { AddRow } from '../../components/AddRow.js';
 import { ListRow } from '../../components/ListRow.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
@@ -48,11 +47,6 @@ function EventTypeRow({ eventType }) {
       </Pressable>
     </ListRow>
   );
-}
-
-function AddRow(rowProps) {
-  const { colors } = useTheme();
-  return <ListRow left={<IconTile icon="plus" />} titleColor={colors.link} accessory={null} {...rowProps} />;
 }
 
 export function TypesAndCalendarsScreen({ navigation }) {

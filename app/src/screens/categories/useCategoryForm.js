@@ -55,7 +55,7 @@ export function useCategoryForm({ collection, id, defaultFields, planSave }) {
     values,
     control,
     nameError: formState.errors.name,
-    isSubmitting: formState.isSubmitting || isFinishing,
+    isFinishing,
     setField: (name, value) => setValue(name, value, { shouldDirty: true }),
     saveRecord: handleSubmit(saveValues),
     deleteRecord,

@@ -1,9 +1,7 @@
 import { createDuplicateDraft, createNewDraft, createOccurrenceDraft, findOccurrence } from '@daymoon/domain';
 import { useState } from 'react';
 
-import { EmptyState } from '../../components/EmptyState.js';
-import { Screen } from '../../components/Screen.js';
-import { ScreenHeader } from '../../components/ScreenHeader.js';
+import { MissingRecordScreen } from '../../components/MissingRecordScreen.js';
 import { useClock, useNowMs } from '../../contexts/ClockContext.js';
 import { useStore } from '../../contexts/StoreContext.js';
 import { t } from '../../i18n/index.js';
@@ -29,7 +27,7 @@ function createInitialDraft(params, store, { nowMs, timeZone }) {
  * The route's params are `{ date, startTime?, endTime?, typeId? }` for a new entry,
  * `{ eventId, date, isDuplicate? }` for an occurrence, or `{ date, poopLogId }` for a poop log.
  */
-export function EventEditorScreen({ navigation, route: { params } }) {
+export function EventEditorScreen({ route: { params } }) {
   const { eventId, date, typeId, poopLogId, isDuplicate } = params;
   const store = useStore();
   const { timeZone } = useClock();
@@ -37,18 +35,10 @@ export function EventEditorScreen({ navigation, route: { params } }) {
   const [initialDraft] = useState(() => createInitialDraft(params, store, { nowMs, timeZone }));
 
   if (poopLogId) return <PoopLogEditor date={date} poopLogId={poopLogId} />;
-  if (!initialDraft) {
+  if (!initialDraft)
     return (
-      <Screen header={<ScreenHeader title={t('editor.heading.existing')} exit="close" />}>
-        <EmptyState
-          icon="calendar-remove-outline"
-          title={t('editor.missing.title')}
-          message={t('editor.missing.message')}
-          action={{ label: t('common.back'), onPress: () => navigation.goBack() }}
-        />
-      </Screen>
+      <MissingRecordScreen screenTitle={t('editor.heading.existing')} title={t('editor.missing.title')} />
     );
-  }
   if (eventId && !isDuplicate)
     return <StoredEventEditor eventId={eventId} date={date} initialDraft={initialDraft} />;
   return (

@@ -3,10 +3,9 @@ import { useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button.js';
+import { EditorScreen } from '../../components/EditorScreen.js';
 import { NoteField } from '../../components/NoteField.js';
 import { Notice } from '../../components/Notice.js';
-import { Screen } from '../../components/Screen.js';
-import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { FormTextField } from '../../components/TextField.js';
 import { SPACING } from '../../constants/tokens.js';
 import { useFeedback } from '../../contexts/FeedbackContext.js';
@@ -26,7 +25,7 @@ export function EventForm({ heading, draftForm, typeSelector, occurrence, onSave
   const { control, handleSubmit, draft, setDraft, selectTemplate } = draftForm;
   const eventTypesById = useRecordsById('eventTypes');
   const { showSnackbar } = useFeedback();
-  const { isDirty, isSubmitting } = useFormState({ control });
+  const { isDirty } = useFormState({ control });
   const { isFinishing, finishEditing } = useEditorCompletion(isDirty);
 
   const saveDraft = handleSubmit(
@@ -35,15 +34,7 @@ export function EventForm({ heading, draftForm, typeSelector, occurrence, onSave
   );
 
   return (
-    <Screen
-      header={
-        <ScreenHeader title={heading} exit="close">
-          <Button disabled={isSubmitting || isFinishing} onPress={saveDraft}>
-            {t('common.save')}
-          </Button>
-        </ScreenHeader>
-      }
-    >
+    <EditorScreen title={heading} isSaveDisabled={isFinishing} onSave={saveDraft}>
       {occurrence === null && !isFinishing && (
         <Notice title={t('editor.missing.title')} message={t('editor.missing.whileEditing')} />
       )}
@@ -90,7 +81,7 @@ export function EventForm({ heading, draftForm, typeSelector, occurrence, onSave
           </Button>
         </View>
       )}
-    </Screen>
+    </EditorScreen>
   );
 }
 

@@ -8,6 +8,7 @@ import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { useFeedback } from '../../contexts/FeedbackContext.js';
 import { useRecords, useRecordsById } from '../../contexts/StoreContext.js';
 import { useCommit } from '../../hooks/useCommit.js';
+import { createDiscardDialog } from '../../hooks/useEditorCompletion.js';
 import { t } from '../../i18n/index.js';
 import { PeriodLogEditor } from '../tracking/PeriodLogEditor.js';
 import { PoopLogEditor } from '../tracking/PoopLogEditor.js';
@@ -44,12 +45,8 @@ export function NewEventEditor({ heading, initialDraft, initialTypeId }) {
   const selectedTypeId = HealthEditor ? requestedTypeId : draftForm.draft.typeId;
 
   function confirmDiscard() {
-    return showDialog({
-      title: t('editor.discardLog.title', { name: eventTypesById.get(selectedTypeId).name }),
-      message: t('common.unsavedChanges.message'),
-      cancelLabel: t('common.unsavedChanges.keepEditing'),
-      actions: [{ label: t('common.unsavedChanges.discard'), value: true, isDestructive: true }],
-    });
+    const { name } = eventTypesById.get(selectedTypeId);
+    return showDialog(createDiscardDialog(t('editor.discardLog.title', { name })));
   }
 
   async function switchType(eventType, hasUnsavedLog) {

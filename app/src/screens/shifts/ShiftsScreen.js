@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
+import { AddRow } from '../../components/AddRow.js';
 import { Button } from '../../components/Button.js';
 import { IconTile } from '../../components/IconTile.js';
 import { ListRow } from '../../components/ListRow.js';
@@ -11,7 +12,6 @@ import { SPACING } from '../../constants/tokens.js';
 import { useRecords } from '../../contexts/StoreContext.js';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl.js';
 import { t } from '../../i18n/index.js';
-import { AddRow } from './AddRow.js';
 import { RotationCard } from './rotations/RotationCard.js';
 import { TemplateRow } from './templates/TemplateRow.js';
 

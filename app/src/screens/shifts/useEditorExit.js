@@ -1,29 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { StackActions } from '@react-navigation/native';
 
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard.js';
+import { useEditorCompletion } from '../../hooks/useEditorCompletion.js';
 
 /**
  * Returns `submitAndExit(submit, calendarDate?)`, which closes the screen once `submit` resolves to
  * true, onto the month of `calendarDate` if given. `isSubmitting` stays true from then on.
  */
 export function useEditorExit(hasUnsavedChanges) {
-  const navigation = useNavigation();
-  const [isSubmitting, setIsSubmitting] = useState(false);
-  const [exitDate, setExitDate] = useState(null);
-  const closeScreen = useUnsavedChangesGuard(hasUnsavedChanges && !exitDate);
+  const { isFinishing, finishEditing } = useEditorCompletion(hasUnsavedChanges);
 
-  useEffect(() => {
-    if (exitDate) navigation.popTo('Tabs', { screen: 'Calendar', params: { date: exitDate } });
-  }, [exitDate, navigation]);
-
-  async function submitAndExit(submit, calendarDate) {
-    setIsSubmitting(true);
-    const isStored = await submit();
-    if (!isStored) setIsSubmitting(false);
-    else if (calendarDate) setExitDate(calendarDate);
-    else closeScreen();
+  function submitAndExit(submit, date) {
+    const showCalendar = StackActions.popTo('Tabs', { screen: 'Calendar', params: { date } });
+    return finishEditing(submit, date ? showCalendar : undefined);
   }
 
-  return { isSubmitting, submitAndExit };
+  return { isSubmitting: isFinishing, submitAndExit };
 }

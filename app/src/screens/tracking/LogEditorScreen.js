@@ -1,12 +1,11 @@
 import { createDeleteChange } from '@daymoon/domain';
-import { useRef, useState } from 'react';
+import { useFormState } from 'react-hook-form';
 
 import { Button } from '../../components/Button.js';
-import { Screen } from '../../components/Screen.js';
-import { ScreenHeader } from '../../components/ScreenHeader.js';
+import { EditorScreen } from '../../components/EditorScreen.js';
 import { useFeedback } from '../../contexts/FeedbackContext.js';
 import { useCommit } from '../../hooks/useCommit.js';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard.js';
+import { useEditorCompletion } from '../../hooks/useEditorCompletion.js';
 import { t } from '../../i18n/index.js';
 
 /**
@@ -16,56 +15,40 @@ import { t } from '../../i18n/index.js';
 export function LogEditorScreen({ title, form, storedLogKey, typeSelector, onSave, children }) {
   const commit = useCommit();
   const { showDialog } = useFeedback();
-  const { isDirty, isSubmitting } = form.formState;
-  const closeScreen = useUnsavedChangesGuard(isDirty);
-  const [isFinished, setIsFinished] = useState(false);
-  const isSaveLockedRef = useRef(false);
-
-  function finishEditing() {
-    setIsFinished(true);
-    closeScreen();
-  }
-
-  async function saveLog(values) {
-    if (isSaveLockedRef.current) return;
-    isSaveLockedRef.current = true;
-    if (await onSave(values)) finishEditing();
-    else isSaveLockedRef.current = false;
-  }
+  const { isDirty } = useFormState({ control: form.control });
+  const { isFinishing, finishEditing } = useEditorCompletion(isDirty);
 
   async function deleteLog() {
     const isConfirmed = await showDialog({
       title: t('tracking.entry.deleteTitle'),
       actions: [{ label: t('common.delete'), value: true, isDestructive: true }],
     });
-    if (!isConfirmed) return;
-    const isDeleted = await commit(() => [createDeleteChange(storedLogKey.collection, storedLogKey.id)], {
+    if (!isConfirmed) return false;
+    return commit(() => [createDeleteChange(storedLogKey.collection, storedLogKey.id)], {
       message: t('tracking.entry.deleted'),
       canUndo: true,
     });
-    if (isDeleted) finishEditing();
   }
 
-  const header = (
-    <ScreenHeader
-      exit="close"
-      title={title ?? t(storedLogKey ? 'tracking.entry.editTitle' : 'tracking.entry.newTitle')}
-    >
-      <Button disabled={isSubmitting || isFinished} onPress={() => form.handleSubmit(saveLog)()}>
-        {t('common.save')}
-      </Button>
-    </ScreenHeader>
-  );
-
   return (
-    <Screen header={header}>
+    <EditorScreen
+      title={title ?? t(storedLogKey ? 'tracking.entry.editTitle' : 'tracking.entry.newTitle')}
+      isSaveDisabled={isFinishing}
+      onSave={form.handleSubmit((values) => finishEditing(() => onSave(values)))}
+    >
       {typeSelector?.(isDirty)}
       {children}
       {storedLogKey && (
-        <Button mode="text" icon="trash-can-outline" isDestructive disabled={isFinished} onPress={deleteLog}>
+        <Button
+          mode="outlined"
+          icon="trash-can-outline"
+          isDestructive
+          disabled={isFinishing}
+          onPress={() => finishEditing(deleteLog)}
+        >
           {t('tracking.entry.delete')}
         </Button>
       )}
-    </Screen>
+    </EditorScreen>
   );
 }

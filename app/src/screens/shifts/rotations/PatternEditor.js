@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
+import { AddRow } from '../../../components/AddRow.js';
 import { Card } from '../../../components/Card.js';
 import { FieldError } from '../../../components/FieldError.js';
 import { IconTile } from '../../../components/IconTile.js';
@@ -20,7 +21,6 @@ import { SPACING } from '../../../constants/tokens.js';
 import { useClock } from '../../../contexts/ClockContext.js';
 import { formatShortDate, joinDetails } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
-import { AddRow } from '../AddRow.js';
 import { TemplateRow } from '../templates/TemplateRow.js';
 import { useTemplateCreation } from '../templates/useTemplateCreation.js';
 import { PatternGrid } from './PatternGrid.js';

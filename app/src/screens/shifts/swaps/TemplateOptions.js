@@ -1,8 +1,8 @@
 import { createTemplateSwap } from '@daymoon/domain';
 
+import { AddRow } from '../../../components/AddRow.js';
 import { useRecords } from '../../../contexts/StoreContext.js';
 import { t } from '../../../i18n/index.js';
-import { AddRow } from '../AddRow.js';
 import { TemplateRow } from '../templates/TemplateRow.js';
 import { useTemplateCreation } from '../templates/useTemplateCreation.js';
 import { useShiftSwap } from './useShiftSwap.js';

@@ -3,11 +3,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '../../../components/Button.js';
+import { MissingRecordScreen } from '../../../components/MissingRecordScreen.js';
 import { Screen } from '../../../components/Screen.js';
 import { ScreenHeader } from '../../../components/ScreenHeader.js';
 import { useRecord, useRecords } from '../../../contexts/StoreContext.js';
 import { t } from '../../../i18n/index.js';
-import { MissingRecordScreen } from '../MissingRecordScreen.js';
 import { useEditorExit } from '../useEditorExit.js';
 import { TemplateFields } from './TemplateFields.js';
 import { NEW_TEMPLATE, templateFormSchema, toTemplateFormValues } from './templateForm.js';

@@ -1,7 +1,7 @@
 import { useTheme } from 'react-native-paper';
 
-import { IconTile } from '../../components/IconTile.js';
-import { ListRow } from '../../components/ListRow.js';
+import { IconTile } from './IconTile.js';
+import { ListRow } from './ListRow.js';
 
 export function AddRow({ icon = 'plus', ...rowProps }) {
   const { colors } = useTheme();

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { EmptyState } from '../../components/EmptyState.js';
-import { Screen } from '../../components/Screen.js';
-import { ScreenHeader } from '../../components/ScreenHeader.js';
-import { t } from '../../i18n/index.js';
+import { t } from '../i18n/index.js';
+import { EmptyState } from './EmptyState.js';
+import { Screen } from './Screen.js';
+import { ScreenHeader } from './ScreenHeader.js';
 
 /** Replaces an editor whose record another device has deleted. */
 export function MissingRecordScreen({ screenTitle, title }) {
@@ -13,7 +13,7 @@ export function MissingRecordScreen({ screenTitle, title }) {
       <EmptyState
         icon="calendar-remove-outline"
         title={title}
-        message={t('shifts.missingMessage')}
+        message={t('common.missingRecord')}
         action={{ label: t('common.back'), onPress: () => navigation.goBack() }}
       />
     </Screen>
