@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { calendarSchema, rotationSchema, settingsSchema } from '@daymoon/domain';
 
-import { buildEvent, buildShift } from '../support/records.js';
+import { buildEvent, buildReplacedShift, buildShift } from '../support/records.js';
 import { assertErrorResponse, getBuiltInRecord } from '../support/server/createTestClient.js';
 
 const UPDATED_AT = '2027-01-01T09:30:15.123Z';
@@ -44,7 +44,7 @@ const RECORDS = {
       timeOffKind: 'vacation',
       timeOffDetails: {
         isPaid: true,
-        replacedShifts: [{ date: '2027-01-09', calendarId: 'work', paidMinutes: 690 }],
+        replacedShifts: [buildReplacedShift({ date: '2027-01-09' })],
       },
     }),
     buildShift({ date: '1900-01-01', updatedAt: '0001-01-01T00:00:00.000Z' }),

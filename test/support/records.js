@@ -6,7 +6,9 @@ import {
   eventSchema,
   expandEvents,
   getFirstOccurrence,
+  getPaidMinutes,
   getWindow,
+  replacedShiftSchema,
 } from '@daymoon/domain';
 
 const UPDATED_AT = '2027-01-01T00:00:00.000Z';
@@ -61,6 +63,32 @@ export function buildShift(options) {
 export function buildShiftOccurrence(options) {
   const event = buildShift(options);
   return getFirstOccurrence(event, event.tz);
+}
+
+/** Builds an item of `timeOffDetails.replacedShifts` from the options of `buildShift`. */
+export function buildReplacedShift(options) {
+  const occurrence = buildShiftOccurrence(options);
+  const { event, date } = occurrence;
+  const paidMinutes = getPaidMinutes(occurrence);
+  return replacedShiftSchema.parse({ date, calendarId: event.calendarId, paidMinutes, fields: event });
+}
+
+/** Builds paid vacation of `dayCount` days from `date`. */
+export function buildTimeOff({
+  isPaid = true,
+  countsShiftDaysOnly = false,
+  replacedShifts = [],
+  ...options
+} = {}) {
+  return buildShift({
+    allDay: true,
+    title: 'Vacation',
+    shiftLabel: null,
+    isBusy: false,
+    timeOffKind: 'vacation',
+    timeOffDetails: { isPaid, countsShiftDaysOnly, replacedShifts },
+    ...options,
+  });
 }
 
 /** Builds the `context` parameter of the `plan…` functions from an object of note texts by id. */

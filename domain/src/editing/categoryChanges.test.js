@@ -2,7 +2,12 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
 import { applyChanges } from '../../../test/support/applyChanges.js';
-import { buildEvent, buildPlanContext, buildShift } from '../../../test/support/records.js';
+import {
+  buildEvent,
+  buildPlanContext,
+  buildReplacedShift,
+  buildShift,
+} from '../../../test/support/records.js';
 import { BUILT_IN_RECORDS } from '../records/builtInRecords.js';
 import {
   createCategoryFormSchema,
@@ -97,7 +102,7 @@ describe('planCalendarDeletion', () => {
   }
 
   test('moves the replaced shifts of time off in another calendar', () => {
-    const replacedShifts = [{ date: '2027-01-08', calendarId: 'work', paidMinutes: 690 }];
+    const replacedShifts = [buildReplacedShift()];
     const events = [
       buildEvent({ allDay: true, timeOffKind: 'sick', timeOffDetails: { isPaid: true, replacedShifts } }),
     ];

@@ -16,6 +16,7 @@ import {
 } from './fields.js';
 
 export const MAX_EXCEPTION_DATES = 2000;
+export const MAX_REPLACED_SHIFTS = 400;
 export const TIME_OFF_KINDS = ['vacation', 'sick'];
 
 const DATE_LENGTH = 'YYYY-MM-DD'.length;
@@ -33,10 +34,39 @@ const recurrenceSchema = z
 
 const boundarySchema = z.union([z.iso.date(), instantSchema], 'must be a date or a UTC ISO instant');
 
-const replacedShiftSchema = z.object({
+const requiredEventFields = {
+  title: titleSchema,
+  allDay: z.boolean(),
+  start: boundarySchema,
+  end: boundarySchema,
+  tz: timeZoneSchema,
+};
+
+const optionalShiftFields = {
+  recurrenceParentId: createNullableSchema(idSchema),
+  shiftLabel: createNullableSchema(titleSchema),
+  breakMinutes: createNullableSchema(breakMinutesSchema),
+  shiftTemplateId: createNullableSchema(idSchema),
+  isBusy: z.boolean().default(true),
+  rotationId: createNullableSchema(idSchema),
+  payMultiplier: createNullableSchema(z.number().min(0).max(10)),
+  importKey: createNullableSchema(idSchema),
+};
+
+/** `fields` restore the shift as a single event. `noteEventId` is the event that holds its note until then. */
+export const replacedShiftSchema = z.object({
   date: dateSchema,
   calendarId: idSchema,
   paidMinutes: z.int().min(0).max(2880),
+  fields: z.object({ id: idSchema, ...requiredEventFields, ...optionalShiftFields }),
+  noteEventId: createNullableSchema(idSchema),
+});
+
+/** With `countsShiftDaysOnly`, only the dates of `replacedShifts` count against the allowance. */
+const timeOffDetailsSchema = z.object({
+  isPaid: z.boolean(),
+  countsShiftDaysOnly: z.boolean().optional(),
+  replacedShifts: z.array(replacedShiftSchema).max(MAX_REPLACED_SHIFTS),
 });
 
 /** The 24-hour limit applies to the wall clock, so a 25-hour shift across a clock change is valid. */
@@ -73,19 +103,10 @@ function findSpanIssue(event) {
 
 const optionalEventFields = {
   recurrence: createNullableSchema(recurrenceSchema),
-  recurrenceParentId: createNullableSchema(idSchema),
   exceptionDates: z.array(dateSchema).max(MAX_EXCEPTION_DATES).default([]),
-  shiftLabel: createNullableSchema(titleSchema),
-  breakMinutes: createNullableSchema(breakMinutesSchema),
-  shiftTemplateId: createNullableSchema(idSchema),
-  isBusy: z.boolean().default(true),
-  rotationId: createNullableSchema(idSchema),
-  payMultiplier: createNullableSchema(z.number().min(0).max(10)),
+  ...optionalShiftFields,
   timeOffKind: createNullableSchema(z.enum(TIME_OFF_KINDS)),
-  timeOffDetails: createNullableSchema(
-    z.object({ isPaid: z.boolean(), replacedShifts: z.array(replacedShiftSchema).max(750) }),
-  ),
-  importKey: createNullableSchema(idSchema),
+  timeOffDetails: createNullableSchema(timeOffDetailsSchema),
 };
 
 export const EVENT_DEFAULTS = { deleted: false, ...z.object(optionalEventFields).parse({}) };
@@ -96,11 +117,7 @@ export const eventSchema = z
     ...syncedRecordFields,
     calendarId: idSchema,
     typeId: idSchema,
-    title: titleSchema,
-    allDay: z.boolean(),
-    start: boundarySchema,
-    end: boundarySchema,
-    tz: timeZoneSchema,
+    ...requiredEventFields,
     ...optionalEventFields,
   })
   .superRefine((event, context) => {

@@ -65,7 +65,7 @@ export function listReplacedOccurrences(conflicts) {
 }
 
 /** Removes `dates` from an all-day event. Each remaining run of days becomes an event. */
-function planAllDayDateRemoval(event, dates, context) {
+export function planAllDayDateRemoval(event, dates, context) {
   const sortedDates = [...dates].sort();
   const starts = [event.start, ...sortedDates.map((date) => addDaysToDate(date, 1))];
   const ranges = [...sortedDates, event.end]

@@ -1,0 +1,129 @@
+// A draft is `{ timeOff, events, timeZone, occurrence? }`.
+// - `timeOff` is `{ kind, firstDate, lastDate, calendarId, isPaid?, countsShiftDaysOnly?, keptShiftKeys?,
+//   noteText? }`. `lastDate` is inclusive. `keptShiftKeys` are the occurrence keys of shifts that stay.
+// - `occurrence` is the stored time off that is being edited.
+// - `events` holds at least the events of the new and the stored dates.
+import { planEventSave, planOccurrenceDeletion, planOccurrenceEdit } from '../events/occurrenceChanges.js';
+import { WORK_TYPE_ID } from '../records/builtInRecords.js';
+import { getOccurrenceKey } from '../recurrence/expandEvents.js';
+import { planAllDayDateRemoval } from '../shifts/conflicts.js';
+import { getPaidMinutes } from '../shifts/hours.js';
+import { listErasedNotes, planNoteTransfer } from '../shifts/noteTransfer.js';
+import { addDaysToDate, countDaysBetween, listDates } from '../time/dates.js';
+import {
+  listReplacedShifts,
+  listRestorableShifts,
+  planShiftReplacement,
+  planShiftRestoration,
+} from './replacedShifts.js';
+import { isDateInRange, listShiftsInRange } from './shiftOccurrences.js';
+
+export const MAX_TIME_OFF_DAYS = 366;
+export const TIME_OFF_TITLES = { vacation: 'Vacation', sick: 'Sick day' };
+
+export function getTimeOffRange({ firstDate, lastDate }) {
+  return { startDate: firstDate, endDate: addDaysToDate(lastDate, 1) };
+}
+
+/** An all-day Work event of several days, such as a course, is not one day's shift. */
+function isSingleDayShift({ event }) {
+  return !event.allDay || countDaysBetween(event.start, event.end) === 1;
+}
+
+/** Lists `{ event, dates }` for the other time off that shares dates with `range`. */
+function listOverlaps({ events, occurrence }, range) {
+  return events
+    .filter(
+      ({ id, timeOffKind, allDay, recurrence }) =>
+        timeOffKind && allDay && !recurrence && id !== occurrence?.event.id,
+    )
+    .map((event) => ({
+      event,
+      dates: listDates(event.start, event.end).filter((date) => isDateInRange(date, range)),
+    }))
+    .filter(({ dates }) => dates.length > 0);
+}
+
+/**
+ * Returns what saving `draft` would do:
+ * - `shifts` are all shifts on its dates, including those that time off has already replaced;
+ * - `replacedShifts` are the ones that are not kept, and `paidMinutes` is their total;
+ * - `restoredShifts` return to the calendar;
+ * - `overlaps` are the dates that it takes from other time off.
+ */
+export function previewTimeOff(draft) {
+  const { timeOff, events, occurrence } = draft;
+  const { keptShiftKeys = [] } = timeOff;
+  const range = getTimeOffRange(timeOff);
+  const isInRange = ({ date }) => isDateInRange(date, range);
+  const isReplaced = (shift) => isInRange(shift) && !keptShiftKeys.includes(getOccurrenceKey(shift));
+
+  const overlaps = listOverlaps(draft, range);
+  const editedEvents = occurrence ? [occurrence.event] : [];
+  const otherEvents = overlaps.map(({ event }) => event);
+  const shifts = [
+    ...listShiftsInRange(events, range).filter(isSingleDayShift),
+    ...[...editedEvents, ...otherEvents].flatMap(listReplacedShifts).filter(isInRange),
+  ].sort((first, second) => first.startMs - second.startMs);
+
+  const replacedShifts = shifts.filter(isReplaced);
+  const restoredShifts = [
+    ...editedEvents.flatMap((event) => listRestorableShifts(event, events)),
+    ...otherEvents.flatMap((event) => listRestorableShifts(event, events)).filter(isInRange),
+  ].filter((shift) => !isReplaced(shift));
+  const paidMinutes = replacedShifts.reduce((sum, shift) => sum + getPaidMinutes(shift), 0);
+  return { shifts, replacedShifts, restoredShifts, overlaps, paidMinutes };
+}
+
+/** Adds time off, or changes the stored `draft.occurrence`. */
+export function planTimeOff(draft, context) {
+  const { timeOff, events, timeZone, occurrence } = draft;
+  const range = getTimeOffRange(timeOff);
+  const dayCount = countDaysBetween(range.startDate, range.endDate);
+  if (dayCount < 1 || dayCount > MAX_TIME_OFF_DAYS) {
+    throw new RangeError(`timeOff must cover 1 to ${MAX_TIME_OFF_DAYS} days; received ${dayCount}`);
+  }
+
+  const { replacedShifts, restoredShifts, overlaps } = previewTimeOff(draft);
+  const replacements = replacedShifts.map((shift) =>
+    shift.replacedShift
+      ? { changes: [], replacedShift: shift.replacedShift }
+      : planShiftReplacement(shift, context),
+  );
+  const overlapRemovals = overlaps.flatMap(({ event, dates }) =>
+    planAllDayDateRemoval(event, dates, context),
+  );
+
+  const { kind, calendarId, isPaid = true, countsShiftDaysOnly = false, noteText } = timeOff;
+  const fields = {
+    typeId: WORK_TYPE_ID,
+    calendarId,
+    title: kind === occurrence?.event.timeOffKind ? occurrence.event.title : TIME_OFF_TITLES[kind],
+    isBusy: false,
+    timeOffKind: kind,
+    timeOffDetails: {
+      isPaid,
+      countsShiftDaysOnly,
+      replacedShifts: replacements.map(({ replacedShift }) => replacedShift),
+    },
+  };
+  const edit = { fields, span: { allDay: true, ...range, tz: occurrence?.event.tz ?? timeZone }, noteText };
+
+  return [
+    ...replacements.flatMap(({ changes }) => changes),
+    ...restoredShifts.flatMap((shift) => planShiftRestoration(shift, events, context)),
+    ...overlapRemovals,
+    ...planNoteTransfer(listErasedNotes(overlapRemovals, events, context), [], context),
+    ...(occurrence ? planOccurrenceEdit(occurrence, edit, context) : planEventSave(edit, context)),
+  ];
+}
+
+/** Deletes the time off `occurrence` and restores the shifts that it replaced. */
+export function planTimeOffDeletion({ occurrence, events }, context) {
+  return [
+    ...planOccurrenceDeletion(occurrence, context),
+    ...listRestorableShifts(occurrence.event, events).flatMap((shift) =>
+      planShiftRestoration(shift, events, context),
+    ),
+  ];
+}
