@@ -3,7 +3,14 @@ import { millisecondsInWeek } from 'date-fns/constants';
 import { Share } from 'react-native';
 
 import { API_URL } from '../app/createTestAdapters.js';
-import { advanceTime, enterText, getControl, pickTime, pressControl } from '../app/interactions.js';
+import {
+  advanceTime,
+  enterText,
+  getControl,
+  pickTime,
+  pressControl,
+  pressControls,
+} from '../app/interactions.js';
 import { renderApp } from '../app/renderApp.js';
 import { createFakeApi } from '../fakeApi/createFakeApi.js';
 import { registerAccount } from '../support/accounts.js';
@@ -27,10 +34,6 @@ const listServerShares = async (account) => (await account.api.request('GET', '/
 const getStoredText = ({ adapters }) => Object.values(adapters.keyValueStorage.getValues()).join();
 const listPlanLabels = () =>
   screen.queryAllByLabelText(/^Plan,/).map(({ props }) => props.accessibilityLabel);
-
-async function pressControls(...labels) {
-  for (const label of labels) await pressControl(label);
-}
 
 async function openSharingTab(account, records) {
   const app = await renderApp({ account, records, fakeApi });

@@ -23,6 +23,10 @@ export async function pressControl(label) {
   await advanceTime();
 }
 
+export async function pressControls(...labels) {
+  for (const label of labels) await pressControl(label);
+}
+
 export async function enterText(label, text) {
   fireEvent.changeText(getControl(label), text);
   await advanceTime();

@@ -15,3 +15,10 @@ export async function captureScreen(page, name, expectedText) {
     path: path.join(ROOT_DIRECTORY, '.output/screenshots', test.info().project.name, `${name}.png`),
   });
 }
+
+/** Scrolls `expectedText` to the middle of the screen first. */
+export async function captureScrolledScreen(page, name, expectedText) {
+  const text = page.getByText(expectedText).filter({ visible: true }).last();
+  await text.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await captureScreen(page, name, expectedText);
+}

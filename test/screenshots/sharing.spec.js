@@ -10,7 +10,7 @@ import {
 import { registerAccount } from '../support/accounts.js';
 import { buildEvent, buildShift } from '../support/records.js';
 import { createAcceptedShares, createInvite, respondToShare } from '../support/shares.js';
-import { captureScreen } from './captureScreen.js';
+import { captureScreen, captureScrolledScreen } from './captureScreen.js';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley of the Intensive Care Unit';
 const LONG_CALENDAR = {
@@ -51,12 +51,6 @@ async function openSharingTab(openApp, account, records = { events: OWN_EVENTS }
   const page = await openApp({ account, records });
   await pressControls(page, 'Sharing');
   return page;
-}
-
-async function captureScrolledScreen(page, name, expectedText) {
-  const text = page.getByText(expectedText).filter({ visible: true }).last();
-  await text.evaluate((element) => element.scrollIntoView({ block: 'center' }));
-  await captureScreen(page, name, expectedText);
 }
 
 test('signed out', async ({ openApp }) => {
