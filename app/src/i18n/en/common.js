@@ -10,6 +10,7 @@ export const common = {
   loading: 'Loading',
   retry: 'Retry',
   save: 'Save',
+  showMore: 'Show %{count} more',
   today: 'Today',
   undo: 'Undo',
   undone: 'Undone',

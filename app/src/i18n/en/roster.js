@@ -5,7 +5,6 @@ const SUPPORTED_FILES = 'Daymoon reads .ics, .xlsx, .csv and .tsv files.';
 export const roster = {
   shiftCount: { zero: 'No shifts', one: '1 shift', other: '%{count} shifts' },
   eventCount: { zero: 'No events', one: '1 event', other: '%{count} events' },
-  showMore: 'Show %{count} more',
   untitledEvent: 'Event without a title',
   allDay: 'All day',
   import: {

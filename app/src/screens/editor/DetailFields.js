@@ -1,11 +1,11 @@
 import { getDraftPaidMinutes, isWorkDraft, setDraftCalendar } from '@daymoon/domain';
 
 import { CalendarField } from '../../components/CalendarField.js';
+import { InputRow } from '../../components/InputRow.js';
 import { RowGroup } from '../../components/Section.js';
 import { useRecord } from '../../contexts/StoreContext.js';
 import { formatDuration } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
-import { InputRow } from './InputRow.js';
 
 /** The card with the calendar and, for Work, the shift's label, break and pay multiplier. */
 export function DetailFields({ control, draft, onChange }) {
@@ -21,6 +21,7 @@ export function DetailFields({ control, draft, onChange }) {
         <InputRow
           control={control}
           name="shiftLabel"
+          errorText={t('editor.errors.shiftLabel')}
           icon="tag-outline"
           title={t('editor.shiftLabel')}
           placeholder={t('editor.noShiftLabel')}
@@ -31,6 +32,7 @@ export function DetailFields({ control, draft, onChange }) {
         <InputRow
           control={control}
           name="breakMinutes"
+          errorText={t('editor.errors.breakMinutes')}
           icon="coffee-outline"
           title={t('editor.break')}
           subtitle={paidMinutes !== null && t('editor.paidTime', { duration: formatDuration(paidMinutes) })}
@@ -43,6 +45,7 @@ export function DetailFields({ control, draft, onChange }) {
         <InputRow
           control={control}
           name="payMultiplier"
+          errorText={t('editor.errors.payMultiplier')}
           icon="cash-multiple"
           title={t('editor.payMultiplier')}
           subtitle={t('editor.payMultiplierHint')}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DateField } from '../../components/DateTimeFields.js';
 import { FieldError } from '../../components/FieldError.js';
+import { InputRow } from '../../components/InputRow.js';
 import { ListRow } from '../../components/ListRow.js';
 import { OptionRow } from '../../components/OptionRow.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
@@ -11,7 +12,6 @@ import { SPACING } from '../../constants/tokens.js';
 import { useClock } from '../../contexts/ClockContext.js';
 import { t } from '../../i18n/index.js';
 import { describeRuleDays } from './describeRecurrence.js';
-import { InputRow } from './InputRow.js';
 import { WeekdayPicker } from './WeekdayPicker.js';
 
 const END_MODES = ['never', 'date', 'count'];
@@ -74,6 +74,7 @@ function EndFields({ control }) {
         <InputRow
           control={control}
           name="count"
+          errorText={t('editor.errors.count')}
           title={t('editor.repeat.count')}
           unit={t('editor.repeat.countUnit', { count: Number(count) })}
           inputMode="numeric"
@@ -91,6 +92,7 @@ export function RepeatFields({ control, frequency, startDate }) {
       <InputRow
         control={control}
         name="interval"
+        errorText={t('editor.errors.interval')}
         title={t('editor.repeat.interval')}
         unit={t(`editor.repeat.unit.${frequency}`, { count: Number(interval) })}
         inputMode="numeric"

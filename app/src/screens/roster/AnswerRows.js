@@ -1,8 +1,8 @@
+import { ExpandableRows } from '../../components/ExpandableRows.js';
 import { ListRow } from '../../components/ListRow.js';
 import { useTimeFormat } from '../../hooks/useTimeFormat.js';
 import { joinDetails } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
-import { ExpandableRows } from './ExpandableRows.js';
 import { describeOption, describeQuestion, isListedQuestion } from './questionTexts.js';
 
 /** Shows how the file was read, also by remembered answers, and lets the user answer again. */

@@ -1,6 +1,6 @@
+import { ExpandableRows } from '../../components/ExpandableRows.js';
 import { formatDate } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
-import { ExpandableRows } from './ExpandableRows.js';
 import { OccurrenceRow } from './OccurrenceRow.js';
 
 /** Lists everything on `selectedDate` or, without one, the changes in `month`. */

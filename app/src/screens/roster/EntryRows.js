@@ -1,11 +1,11 @@
 import { isUnreadableEntry } from '@daymoon/domain/import';
 import { Icon, useTheme } from 'react-native-paper';
 
+import { ExpandableRows } from '../../components/ExpandableRows.js';
 import { ListRow } from '../../components/ListRow.js';
 import { useClock } from '../../contexts/ClockContext.js';
 import { formatDate, formatShortDate, joinDetails } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
-import { ExpandableRows } from './ExpandableRows.js';
 
 /** Lists each skipped entry with its reason, the unreadable ones first. */
 export function SkippedEntryRows({ entries }) {

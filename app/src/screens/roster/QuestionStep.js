@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
+import { ExpandableRows } from '../../components/ExpandableRows.js';
 import { OptionRow } from '../../components/OptionRow.js';
 import { SecondaryText } from '../../components/SecondaryText.js';
 import { TextField } from '../../components/TextField.js';
 import { useTimeFormat } from '../../hooks/useTimeFormat.js';
 import { t } from '../../i18n/index.js';
-import { ExpandableRows } from './ExpandableRows.js';
 import { ImportStepLayout } from './ImportStepLayout.js';
 import { describeOption, describeQuestion } from './questionTexts.js';
 

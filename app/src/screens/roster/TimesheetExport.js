@@ -2,6 +2,7 @@ import { getMonth, getMonthRange, getPaidMinutes } from '@daymoon/domain';
 import { createTimesheet } from '@daymoon/domain/import';
 import { useMemo, useState } from 'react';
 
+import { ExpandableRows } from '../../components/ExpandableRows.js';
 import { SelectRow } from '../../components/SelectRow.js';
 import { useClock } from '../../contexts/ClockContext.js';
 import { useRecords, useRecordsById } from '../../contexts/StoreContext.js';
@@ -9,7 +10,6 @@ import { formatDuration } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { createTimesheetFile } from '../../services/roster/exportFiles.js';
 import { DateRangeFields } from './DateRangeFields.js';
-import { ExpandableRows } from './ExpandableRows.js';
 import { ExportEmptyState } from './ExportEmptyState.js';
 import { ExportLayout } from './ExportLayout.js';
 import { OccurrenceRow } from './OccurrenceRow.js';

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { Button } from '../../components/Button.js';
+import { Footnote } from '../../components/Footnote.js';
 import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
@@ -9,7 +10,6 @@ import { SecondaryText } from '../../components/SecondaryText.js';
 import { useObservable, useServices, useSession } from '../../contexts/ServicesContext.js';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl.js';
 import { t } from '../../i18n/index.js';
-import { Footnote } from './Footnote.js';
 import { InviteSheet } from './invite/InviteSheet.js';
 import { useInviteSheet } from './invite/useInviteSheet.js';
 import { CalendarSection } from './overview/CalendarSection.js';

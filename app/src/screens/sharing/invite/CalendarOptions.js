@@ -2,13 +2,13 @@ import { useMemo } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { CalendarTile } from '../../../components/CalendarTile.js';
 import { FieldError } from '../../../components/FieldError.js';
 import { OptionRow } from '../../../components/OptionRow.js';
 import { SPACING } from '../../../constants/tokens.js';
 import { useRecords } from '../../../contexts/StoreContext.js';
 import { formatList } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
-import { CalendarTile } from '../CalendarTile.js';
 
 /** Returns the user's calendars, each with the `typeNames` of the events that a recipient would see. */
 function useCalendarContents() {

@@ -1,13 +1,13 @@
 import { Fragment } from 'react';
 import { Divider } from 'react-native-paper';
 
+import { CalendarTile } from '../../../components/CalendarTile.js';
 import { RowGroup } from '../../../components/Section.js';
 import { SwitchRow } from '../../../components/SwitchRow.js';
 import { useRecords } from '../../../contexts/StoreContext.js';
 import { useOutgoingShares } from '../../../hooks/useShares.js';
 import { t } from '../../../i18n/index.js';
 import { isActiveShare } from '../../../services/sharing/shareSelectors.js';
-import { CalendarTile } from '../CalendarTile.js';
 import { getRecipientName } from '../shareTexts.js';
 import { useEndShares } from '../useEndShares.js';
 import { CappedList } from './CappedList.js';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '../../../components/Button.js';
+import { CalendarTile } from '../../../components/CalendarTile.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { RowGroup } from '../../../components/Section.js';
 import { t } from '../../../i18n/index.js';
-import { CalendarTile } from '../CalendarTile.js';
 import { useEndShares } from '../useEndShares.js';
 
 export function IncomingShareList({ owner }) {

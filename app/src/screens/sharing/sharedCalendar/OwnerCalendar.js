@@ -11,6 +11,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
+import { Footnote } from '../../../components/Footnote.js';
 import { Screen } from '../../../components/Screen.js';
 import { ScreenHeader } from '../../../components/ScreenHeader.js';
 import { SwipePager } from '../../../components/SwipePager.js';
@@ -19,7 +20,6 @@ import { useClock, useNowMs } from '../../../contexts/ClockContext.js';
 import { useSyncRefreshControl } from '../../../hooks/useSyncRefreshControl.js';
 import { formatDate } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
-import { Footnote } from '../Footnote.js';
 import { LastEntryNotice, LastUpdatedNotice } from '../freeTime/ScheduleNotices.js';
 import { useCommonFreeTime } from '../freeTime/useCommonFreeTime.js';
 import { FreeSlotList } from './FreeSlotList.js';

@@ -1,6 +1,7 @@
 import { getDurationMinutes, getZonedDate, isNightShift } from '@daymoon/domain';
 import { useTheme } from 'react-native-paper';
 
+import { CalendarTile } from '../../../components/CalendarTile.js';
 import { IconTile } from '../../../components/IconTile.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { Sheet } from '../../../components/Sheet.js';
@@ -9,7 +10,6 @@ import { useClock } from '../../../contexts/ClockContext.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
 import { formatDate, formatDuration, formatShortDate, joinDetails } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
-import { CalendarTile } from '../CalendarTile.js';
 import { getSharedTitle, getShiftIcon, isTimedShift } from './sharedOccurrences.js';
 
 function TimeRow({ occurrence }) {

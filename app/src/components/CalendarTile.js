@@ -1,8 +1,8 @@
 import { HABITS_CALENDAR_ID, WORK_CALENDAR_ID } from '@daymoon/domain';
 import { useTheme } from 'react-native-paper';
 
-import { IconTile } from '../../components/IconTile.js';
-import { getAccentColor } from '../../constants/colors.js';
+import { getAccentColor } from '../constants/colors.js';
+import { IconTile } from './IconTile.js';
 
 const ICONS_BY_CALENDAR_ID = new Map([
   [WORK_CALENDAR_ID, 'briefcase'],

@@ -3,13 +3,12 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { ListRow } from '../../components/ListRow.js';
-import { SecondaryText } from '../../components/SecondaryText.js';
-import { CONTROL_MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/tokens.js';
-import { t } from '../../i18n/index.js';
+import { CONTROL_MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/tokens.js';
+import { ListRow } from './ListRow.js';
+import { SecondaryText } from './SecondaryText.js';
 
 /** A `ListRow` with a short input, bound to a react-hook-form field. An input with a `unit` holds a number. */
-export function InputRow({ control, name, icon, title, subtitle, unit, ...inputProps }) {
+export function InputRow({ control, name, icon, title, subtitle, unit, errorText, style, ...inputProps }) {
   const { colors, fonts } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const {
@@ -19,7 +18,7 @@ export function InputRow({ control, name, icon, title, subtitle, unit, ...inputP
   const validBorderColor = isFocused ? colors.primary : colors.surfaceVariant;
 
   return (
-    <ListRow icon={icon} title={title} subtitle={subtitle} error={error && t(`editor.errors.${name}`)}>
+    <ListRow icon={icon} title={title} subtitle={subtitle} error={error && errorText}>
       <TextInput
         ref={ref}
         aria-label={unit ? `${title}, ${unit}` : title}
@@ -41,6 +40,7 @@ export function InputRow({ control, name, icon, title, subtitle, unit, ...inputP
             backgroundColor: colors.surfaceVariant,
             borderColor: error ? colors.error : validBorderColor,
           },
+          style,
         ]}
         {...inputProps}
       />

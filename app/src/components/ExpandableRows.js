@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTheme } from 'react-native-paper';
 
-import { ListRow } from '../../components/ListRow.js';
-import { RowGroup } from '../../components/Section.js';
-import { t } from '../../i18n/index.js';
+import { t } from '../i18n/index.js';
+import { ListRow } from './ListRow.js';
+import { RowGroup } from './Section.js';
 
 const PAGE_SIZE = 50;
 
@@ -20,7 +20,7 @@ export function ExpandableRows({ title, items, initialCount = 5, renderItem }) {
       {hiddenCount > 0 && (
         <ListRow
           icon="chevron-down"
-          title={t('roster.showMore', { count: Math.min(hiddenCount, PAGE_SIZE) })}
+          title={t('common.showMore', { count: Math.min(hiddenCount, PAGE_SIZE) })}
           titleColor={colors.link}
           accessory={null}
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
 
-import { SecondaryText } from '../../components/SecondaryText.js';
-import { SPACING } from '../../constants/tokens.js';
+import { SPACING } from '../constants/tokens.js';
+import { SecondaryText } from './SecondaryText.js';
 
 export function Footnote({ icon, children }) {
   const { colors } = useTheme();
