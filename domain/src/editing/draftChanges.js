@@ -12,7 +12,8 @@ import {
 } from '../events/occurrenceChanges.js';
 import { createDeleteChange } from '../records/changes.js';
 import { getOccurrenceKey } from '../recurrence/expandEvents.js';
-import { planRotationEnd, planRotationFutureEdit } from '../shifts/rotationChanges.js';
+import { planRotationEnd } from '../shifts/rotationChanges.js';
+import { planPatternDayUpdate, planRotationFutureEdit } from '../shifts/rotationShiftEdits.js';
 import { draftValuesSchema, getDefaultTitle, getDraftRecurrence } from './eventDraft.js';
 import { findFirstRepeatDate } from './repeatOptions.js';
 
@@ -97,7 +98,7 @@ function planNoteEdit(occurrence, noteText, scope, context) {
 /** Adds the changes that `edit` implies for `event`. */
 function completeEdit(edit, event) {
   const startsSeries = !event.recurrence && Boolean(edit.fields.recurrence);
-  const leavesRotation = startsSeries || 'typeId' in edit.fields;
+  const leavesRotation = Boolean(edit.fields.recurrence) || 'typeId' in edit.fields;
   return {
     ...edit,
     fields: {
@@ -118,8 +119,12 @@ export function planDraftEdit({ occurrence, edit, scope, rotation, events }, con
   if (scope === 'rotation') return planRotationFutureEdit({ occurrence, edit, rotation, events }, context);
   const completedEdit = completeEdit(edit, occurrence.event);
   if (scope !== 'future') return planOccurrenceEdit(occurrence, completedEdit, context);
-  if (edit.fields.recurrence !== null) return planFutureEdit(occurrence, completedEdit, context);
+  const patternChanges = planPatternDayUpdate({ occurrence, edit, rotation });
+  if (edit.fields.recurrence !== null) {
+    return [...patternChanges, ...planFutureEdit(occurrence, completedEdit, context)];
+  }
   return [
+    ...patternChanges,
     ...planFutureDeletion(occurrence, context),
     ...planOccurrenceCopy(occurrence, completedEdit, context),
   ];
@@ -128,6 +133,6 @@ export function planDraftEdit({ occurrence, edit, scope, rotation, events }, con
 export function planScopedDeletion({ occurrence, scope, rotation, events }, context) {
   if (scope === 'rotation') return planRotationEnd({ rotation, events, date: occurrence.date }, context);
   return scope === 'future'
-    ? planFutureDeletion(occurrence, context)
+    ? [...planPatternDayUpdate({ occurrence, rotation }), ...planFutureDeletion(occurrence, context)]
     : planOccurrenceDeletion(occurrence, context);
 }

@@ -15,10 +15,14 @@ export function isWorkOccurrence({ event }) {
   return event.typeId === WORK_TYPE_ID || Boolean(event.timeOffKind);
 }
 
+function startsWithin({ startMs }, interval) {
+  return startMs >= interval.startMs && startMs < interval.endMs;
+}
+
 /** A shift belongs to its start date, so running into an all-day event's first morning is no conflict. */
-function isConflicting(shift, occurrence) {
-  if (!occurrence.event.allDay) return hasOverlap(shift, occurrence);
-  return shift.startMs >= occurrence.startMs && shift.startMs < occurrence.endMs;
+function isConflicting(first, second) {
+  if (first.event.allDay === second.event.allDay) return hasOverlap(first, second);
+  return first.event.allDay ? startsWithin(second, first) : startsWithin(first, second);
 }
 
 function isSplittable({ allDay, recurrence }) {

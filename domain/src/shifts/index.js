@@ -5,11 +5,11 @@ export * from './rotationChanges.js';
 export {
   getChangeDate,
   getDefaultChangeDate,
+  getLaterDate,
   getSplitDate,
   hasPatternChanged,
   isRotationEnded,
 } from './rotationDates.js';
-export { buildRotationEvents } from './rotationEvents.js';
 export * from './rotationPattern.js';
 export * from './rotationPresets.js';
 export * from './rotationPreview.js';

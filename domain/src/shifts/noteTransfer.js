@@ -14,14 +14,14 @@ const NOTE_EVENT_FIELDS = {
   isBusy: false,
 };
 
-/** Lists `{ date, text, tz }` for each note that `changes` erase from one of `events`. */
+/** Lists `{ id, date, text, tz }` for each note that `changes` erase from one of `events`. */
 export function listErasedNotes(changes, events, { notesById }) {
   return changes
     .filter(({ collection, id, record }) => collection === 'notes' && !record && notesById.get(id)?.text)
     .map(({ id }) => {
       const { eventId, date } = parseNoteId(id);
       const { startDate, tz } = getEventSpan(events.find((event) => event.id === eventId));
-      return { date: date ?? startDate, text: notesById.get(id).text, tz };
+      return { id, date: date ?? startDate, text: notesById.get(id).text, tz };
     });
 }
 

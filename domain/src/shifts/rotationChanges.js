@@ -1,13 +1,13 @@
-import { getEventSpan, moveSpanToDate } from '../events/eventSpans.js';
-import { getNoteText } from '../events/notes.js';
+import { getEventSpan } from '../events/eventSpans.js';
 import { planEventDeletion, planFutureDeletion } from '../events/occurrenceChanges.js';
 import { createDeleteChange, createPutChange } from '../records/changes.js';
 import { addDaysToDate } from '../time/dates.js';
 import { planConflictRemoval } from './conflicts.js';
-import { findNextDate, isSeriesDate, planEditFromOccurrence } from './futureShifts.js';
+import { findNextDate, isSeriesDate } from './futureShifts.js';
 import { listErasedNotes, planNoteTransfer } from './noteTransfer.js';
 import { classifyRotationEvents, excludeShiftDates } from './rotationEvents.js';
 import { previewRotation } from './rotationPreview.js';
+import { planTimeOffUpdate } from './rotationTimeOff.js';
 
 function planRemovalFromDate(events, date, context) {
   return events.flatMap((event) => {
@@ -16,9 +16,9 @@ function planRemovalFromDate(events, date, context) {
   });
 }
 
-/** Returns note records: a new series takes the note of a replaced series of the same template. */
-function listInheritedNotes({ newEvents, replacedEvents, splitDate }, { notesById }) {
-  const activeSeries = replacedEvents.filter((event) => event.recurrence && findNextDate(event, splitDate));
+/** Lists `{ id, text, sourceId }`: a new series takes the note of a replaced series of the same template. */
+function listInheritedNotes({ newEvents, patternEvents, splitDate }, { notesById }) {
+  const activeSeries = patternEvents.filter((event) => event.recurrence && findNextDate(event, splitDate));
   return newEvents.flatMap((event) => {
     const candidates = activeSeries.filter(
       ({ shiftTemplateId }) => shiftTemplateId === event.shiftTemplateId,
@@ -26,41 +26,46 @@ function listInheritedNotes({ newEvents, replacedEvents, splitDate }, { notesByI
     const { startDate } = getEventSpan(event);
     const predecessor = candidates.find((series) => isSeriesDate(series, startDate)) ?? candidates[0];
     const text = notesById.get(predecessor?.id)?.text;
-    return text ? [{ id: event.id, text }] : [];
+    return text ? [{ id: event.id, text, sourceId: predecessor.id }] : [];
   });
 }
 
 /** Creates or changes a rotation. `draft` is the input of `previewRotation`. */
 export function planRotationSave(draft, context) {
-  const rotation = { ...draft.rotation, id: draft.rotation.id ?? context.createId() };
-  const preview = previewRotation({ ...draft, rotation }, context.createId);
-  const { conflicts, replacedEvents, splitDate } = preview;
+  const { rotation, events } = draft;
+  const preview = previewRotation(draft, context.createId);
+  const { conflicts, patternEvents, splitDate } = preview;
   const shouldReplace = draft.resolution === 'replace';
   const skippedDates = shouldReplace ? [] : conflicts.map(({ shift }) => shift.date);
   const newEvents = excludeShiftDates(preview.newEvents, skippedDates);
   // A series can be in both lists. The later change wins, so the one that ends the series is last.
   const removals = [
     ...(shouldReplace ? planConflictRemoval(conflicts, context) : []),
-    ...planRemovalFromDate(replacedEvents, splitDate, context),
+    ...planRemovalFromDate(patternEvents, splitDate, context),
   ];
   const inheritedNotes = listInheritedNotes({ ...preview, newEvents }, context);
-  const erasedNotes = listErasedNotes(removals, draft.events, context).filter(
-    ({ text }) => !inheritedNotes.some((note) => note.text === text),
+  const erasedNotes = listErasedNotes(removals, events, context).filter(
+    ({ id }) => !inheritedNotes.some(({ sourceId }) => sourceId === id),
   );
 
   return [
     createPutChange('rotations', rotation),
     ...removals,
     ...newEvents.map((event) => createPutChange('events', event)),
-    ...inheritedNotes.map((note) => createPutChange('notes', note)),
+    ...planTimeOffUpdate({ ...preview, events }, context),
+    ...inheritedNotes.map(({ id, text }) => createPutChange('notes', { id, text })),
     ...planNoteTransfer(erasedNotes, newEvents, context),
   ];
 }
 
 function planPatternRemoval({ rotation, events, date }, context) {
-  const { patternEvents } = classifyRotationEvents(rotation.id, events);
+  const { patternEvents, timeOffCopyIds } = classifyRotationEvents(rotation.id, events);
   const removals = planRemovalFromDate(patternEvents, date, context);
-  return [...removals, ...planNoteTransfer(listErasedNotes(removals, patternEvents, context), [], context)];
+  return [
+    ...removals,
+    ...planTimeOffUpdate({ events, splitDate: date, timeOffCopyIds }, context),
+    ...planNoteTransfer(listErasedNotes(removals, patternEvents, context), [], context),
+  ];
 }
 
 /** Deletes the rotation record, and its shifts from `date` on. Swapped shifts and notes stay. */
@@ -77,34 +82,5 @@ export function planRotationEnd({ rotation, events, date }, context) {
   return [
     createPutChange('rotations', { ...rotation, lastDate: addDaysToDate(date, -1) }),
     ...planPatternRemoval({ rotation, events, date }, context),
-  ];
-}
-
-/**
- * Applies `edit` of `occurrence`, from its date on, to the shifts of `rotation` that have the same
- * template. Their dates and recurrence stay, and so do swapped shifts and the series' own notes.
- */
-export function planRotationFutureEdit({ occurrence, edit, rotation, events }, context) {
-  const previousTemplateId = occurrence.event.shiftTemplateId;
-  const { id, recurrence, exceptionDates, ...editedFields } = edit.fields ?? {};
-  const fields = { ...editedFields, shiftTemplateId: editedFields.shiftTemplateId ?? previousTemplateId };
-  const getSeriesNoteText = (event) => context.notesById.get(event.id)?.text;
-  const hasNoteChanged = edit.noteText !== getNoteText(context.notesById, occurrence);
-
-  function planEventEdit(event) {
-    const date = findNextDate(event, occurrence.date);
-    if (!date || event.shiftTemplateId !== previousTemplateId) return [];
-    const takesNote = hasNoteChanged && getSeriesNoteText(event) === getSeriesNoteText(occurrence.event);
-    const noteText = takesNote ? edit.noteText : undefined;
-    const span = edit.span && moveSpanToDate(edit.span, date);
-    return planEditFromOccurrence({ event, date }, { fields, span, noteText }, context);
-  }
-
-  const shiftTemplateIds = rotation.shiftTemplateIds.map((templateId) =>
-    templateId && templateId === previousTemplateId ? fields.shiftTemplateId : templateId,
-  );
-  return [
-    createPutChange('rotations', { ...rotation, shiftTemplateIds }),
-    ...classifyRotationEvents(rotation.id, events).patternEvents.flatMap(planEventEdit),
   ];
 }

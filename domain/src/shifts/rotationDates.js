@@ -41,14 +41,9 @@ export function getDefaultChangeDate({ rotationId, events, nowMs, timeZone }) {
   return rotationEvents.some((event) => getEventSpan(event).startDate < today) ? today : null;
 }
 
-/**
- * Returns the date on which a new pattern takes over. The previous one continues until the new
- * first date. Without `fromDate` the whole rotation is replaced.
- */
+/** Returns the date on which a new pattern takes over. Without `fromDate` it replaces every shift. */
 export function getChangeDate({ rotation, previousRotation = rotation, fromDate }) {
-  return fromDate
-    ? getLaterDate(fromDate, rotation.firstDate)
-    : getEarlierDate(previousRotation.firstDate, rotation.firstDate);
+  return fromDate ?? getEarlierDate(previousRotation.firstDate, rotation.firstDate);
 }
 
 /** Returns the date from which the stored shifts are replaced by those of `draft`. */

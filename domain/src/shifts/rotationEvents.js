@@ -1,6 +1,7 @@
 // A rotation's shifts are one series for each working day of its pattern.
 import { buildEvents, buildSingleEvent, createShiftSpan, getEventSpan } from '../events/eventSpans.js';
 import { getOccurrenceSpan } from '../events/occurrenceChanges.js';
+import { listReplacedShifts } from '../pay/replacedShifts.js';
 import { mergeExceptionDates } from '../records/changes.js';
 import { formatRule } from '../recurrence/rule.js';
 import { getSeries } from '../recurrence/series.js';
@@ -48,7 +49,7 @@ export function excludeShiftDates(events, dates) {
     });
 }
 
-/** Undo restores an occurrence as a single event. Such a copy still follows the pattern. */
+/** Undo and time off turn an occurrence into a single event. Such a copy still follows the pattern. */
 function isUnmodifiedCopy(event, series) {
   const date = getEventSpan(event).startDate;
   const day = toEpochDay(date);
@@ -59,23 +60,31 @@ function isUnmodifiedCopy(event, series) {
 }
 
 /**
- * Returns `patternEvents`, the rotation's events that follow its pattern, and `overriddenDates`, the
- * dates on which one of its shifts was changed, added by a move, or removed.
+ * Returns, for the rotation:
+ * - `patternEvents`, the stored events that follow its pattern;
+ * - `timeOffCopyIds`, the ids of the shifts that follow it but that time off has replaced;
+ * - `overriddenDates`, on which one of its shifts was changed, added by a move, or removed.
  */
 export function classifyRotationEvents(rotationId, events) {
-  const rotationEvents = events.filter((event) => event.rotationId === rotationId);
-  const seriesEvents = rotationEvents.filter(({ recurrence }) => recurrence);
-  const singleEvents = rotationEvents.filter(({ recurrence }) => !recurrence);
-  const copies = singleEvents.filter((event) =>
-    seriesEvents.some((series) => isUnmodifiedCopy(event, series)),
-  );
-  const copyDates = new Set(copies.map((event) => getEventSpan(event).startDate));
+  const isInRotation = (event) => event.rotationId === rotationId;
+  const storedEvents = events.filter(isInRotation);
+  const timeOffCopies = events
+    .flatMap(listReplacedShifts)
+    .map(({ event }) => event)
+    .filter(isInRotation);
+  const seriesEvents = storedEvents.filter(({ recurrence }) => recurrence);
+  const singleEvents = [...storedEvents.filter(({ recurrence }) => !recurrence), ...timeOffCopies];
 
-  const swapDates = singleEvents
-    .filter((event) => !copies.includes(event))
-    .map((event) => getEventSpan(event).startDate);
+  const isUnmodified = (event) => seriesEvents.some((series) => isUnmodifiedCopy(event, series));
+  const getDate = (event) => getEventSpan(event).startDate;
+  const copyDates = new Set(singleEvents.filter(isUnmodified).map(getDate));
+  const swapDates = singleEvents.filter((event) => !isUnmodified(event)).map(getDate);
   const removedDates = seriesEvents.flatMap((series) =>
     series.exceptionDates.filter((date) => !copyDates.has(date) && isSeriesDate(series, date)),
   );
-  return { patternEvents: [...seriesEvents, ...copies], overriddenDates: [...swapDates, ...removedDates] };
+  return {
+    patternEvents: storedEvents.filter((event) => event.recurrence || isUnmodified(event)),
+    timeOffCopyIds: timeOffCopies.filter(isUnmodified).map(({ id }) => id),
+    overriddenDates: [...swapDates, ...removedDates],
+  };
 }

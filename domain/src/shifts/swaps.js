@@ -1,7 +1,13 @@
 // A swap is an edit of one shift, `{ fields?, span }`: to another template, or to another date.
 import { buildSingleEvent, createShiftSpan } from '../events/eventSpans.js';
-import { getOccurrenceSpan, planOccurrenceEdit } from '../events/occurrenceChanges.js';
+import {
+  getOccurrenceSpan,
+  planOccurrenceDeletion,
+  planOccurrenceEdit,
+} from '../events/occurrenceChanges.js';
 import { expandEvents, getFirstOccurrence, getOccurrenceKey } from '../recurrence/expandEvents.js';
+import { addDaysToDate, countDaysBetween } from '../time/dates.js';
+import { getZonedDate } from '../time/zones.js';
 import { findShiftConflicts, planConflictRemoval } from './conflicts.js';
 import { listErasedNotes, planNoteTransfer } from './noteTransfer.js';
 import { getTemplateFields } from './templates.js';
@@ -14,23 +20,28 @@ export function createTemplateSwap({ event, date }, template, templates) {
     fields: {
       ...getTemplateFields(template),
       calendarId: isSameJob ? event.calendarId : template.calendarId,
+      isBusy: true,
     },
     span: createShiftSpan(date, template, event.tz),
   };
 }
 
-export function createDateSwap({ event }, date) {
-  return { span: getOccurrenceSpan({ event, date }) };
+/** `targetDate` is in the device's `timeZone`, in which the shift can start on another date than in its own. */
+export function createDateSwap({ event, date, startMs }, targetDate, timeZone) {
+  const offsetDays = countDaysBetween(getZonedDate(startMs, timeZone), targetDate);
+  return { span: getOccurrenceSpan({ event, date: addDaysToDate(date, offsetDays) }) };
 }
 
-/** Returns the swapped shift's conflict with the other occurrences of `events`, as a list of 0 or 1. */
+/**
+ * Returns the swapped shift's conflict with the other occurrences of `events`, as a list of 0 or 1.
+ * A shift that stays on its date does not conflict with the all-day events that were already there.
+ */
 export function findSwapConflicts({ occurrence, swap, events, timeZone }) {
   const shift = getFirstOccurrence(buildSingleEvent(occurrence.event, swap.span), timeZone);
-  const otherOccurrences = expandEvents(events, {
-    startMs: shift.startMs,
-    endMs: shift.endMs,
-    timeZone,
-  }).filter((other) => getOccurrenceKey(other) !== getOccurrenceKey(occurrence));
+  const { startMs, endMs } = shift;
+  const otherOccurrences = expandEvents(events, { startMs, endMs, timeZone })
+    .filter((other) => getOccurrenceKey(other) !== getOccurrenceKey(occurrence))
+    .filter(({ event }) => !event.allDay || shift.date !== occurrence.date);
   return findShiftConflicts([shift], otherOccurrences);
 }
 
@@ -41,5 +52,14 @@ export function planShiftSwap({ occurrence, swap, events, timeZone }, context) {
     ...removals,
     ...planOccurrenceEdit(occurrence, swap, context),
     ...planNoteTransfer(listErasedNotes(removals, events, context), [], context),
+  ];
+}
+
+/** Removes one shift without counting time off. */
+export function planShiftRemoval(occurrence, context) {
+  const removals = planOccurrenceDeletion(occurrence, context);
+  return [
+    ...removals,
+    ...planNoteTransfer(listErasedNotes(removals, [occurrence.event], context), [], context),
   ];
 }

@@ -24,7 +24,7 @@ function findPatternError(pattern) {
   });
 }
 
-/** `customName` is `null` while the name follows the pattern, and `fromDate` until the rotation has started. */
+/** `customName` is `null` while the name follows the pattern, and `fromDate` until the user selects one. */
 export function createRotationFormSchema(templates) {
   return fieldsSchema.superRefine(({ shiftTemplateIds, firstDate, lastDate }, context) => {
     const message = findPatternError(getRotationPattern(shiftTemplateIds, templates));

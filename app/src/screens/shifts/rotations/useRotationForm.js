@@ -1,7 +1,7 @@
 import {
   getCalendarIdForType,
-  getChangeDate,
   getDefaultChangeDate,
+  getLaterDate,
   getRotationPattern,
   resolveRotationPreset,
   ROTATION_PRESET_IDS,
@@ -29,6 +29,7 @@ function createNewState({ store, templates, today }) {
   return {
     id: randomUUID(),
     newTemplates,
+    defaultChangeDate: null,
     values: {
       calendarId,
       shiftTemplateIds,
@@ -45,11 +46,11 @@ function createStoredState(rotation, { store, templates, today, timeZone }) {
   const defaultName = getDefaultRotationName(getRotationPattern(shiftTemplateIds, templates));
   const customName = name === defaultName ? null : name;
   const events = findEventsFrom(store, today);
-  const fromDate = getDefaultChangeDate({ rotationId: id, events, nowMs: Date.now(), timeZone });
   return {
     id,
     newTemplates: [],
-    values: { calendarId, shiftTemplateIds, firstDate, lastDate, customName, fromDate },
+    defaultChangeDate: getDefaultChangeDate({ rotationId: id, events, nowMs: Date.now(), timeZone }),
+    values: { calendarId, shiftTemplateIds, firstDate, lastDate, customName, fromDate: null },
   };
 }
 
@@ -75,10 +76,13 @@ export function useRotationForm(previousRotation) {
     resolver: zodResolver(createRotationFormSchema(templates)),
     defaultValues: initialState.values,
   });
-  const [calendarId, shiftTemplateIds, firstDate, lastDate, fromDate] = useWatch({
+  const [calendarId, shiftTemplateIds, firstDate, lastDate, selectedFromDate] = useWatch({
     control: form.control,
     name: WATCHED_FIELDS,
   });
+  // Unless the user selects a date, the previous pattern continues until the new first date.
+  const { defaultChangeDate } = initialState;
+  const fromDate = selectedFromDate ?? (defaultChangeDate && getLaterDate(defaultChangeDate, firstDate));
   const rotation = { id: initialState.id, calendarId, shiftTemplateIds, firstDate, lastDate };
   const draft = { rotation, previousRotation, fromDate, templates, today, timeZone };
 
@@ -92,7 +96,7 @@ export function useRotationForm(previousRotation) {
     const preset = resolveRotationPreset(presetId, templates, randomUUID);
     setPresetTemplates([...presetTemplates, ...preset.newTemplates]);
     form.setValue('shiftTemplateIds', preset.shiftTemplateIds, { shouldDirty: true });
-    if (fromDate) form.setValue('firstDate', getChangeDate(draft), { shouldDirty: true });
+    if (fromDate) form.setValue('firstDate', fromDate, { shouldDirty: true });
     form.clearErrors('shiftTemplateIds');
   }
 

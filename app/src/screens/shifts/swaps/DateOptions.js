@@ -1,4 +1,4 @@
-import { createDateSwap, getMonth, getMonthRange, getOccurrenceKey } from '@daymoon/domain';
+import { createDateSwap, getMonth, getMonthRange, getOccurrenceKey, getZonedDate } from '@daymoon/domain';
 import { useState } from 'react';
 
 import { useClock } from '../../../contexts/ClockContext.js';
@@ -11,7 +11,7 @@ import { useShiftSwap } from './useShiftSwap.js';
 
 /** `onSelect` receives the function that saves the choice, or nothing for the shift's own date. */
 export function DateOptions({ occurrence, onSelect }) {
-  const { today } = useClock();
+  const { today, timeZone } = useClock();
   const templates = useRecords('shiftTemplates');
   const saveSwap = useShiftSwap(occurrence);
   const [month, setMonth] = useState(getMonth(occurrence.date));
@@ -21,8 +21,8 @@ export function DateOptions({ occurrence, onSelect }) {
 
   function selectDate(date) {
     const message = t('shifts.swap.moved', { date: formatShortDate(date, today) });
-    if (date === occurrence.date) onSelect();
-    else onSelect(() => saveSwap(createDateSwap(occurrence, date), message));
+    if (date === getZonedDate(occurrence.startMs, timeZone)) onSelect();
+    else onSelect(() => saveSwap(createDateSwap(occurrence, date, timeZone), message));
   }
 
   return (
