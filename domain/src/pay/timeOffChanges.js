@@ -3,6 +3,7 @@
 //   noteText? }`. `lastDate` is inclusive. `keptShiftKeys` are the occurrence keys of shifts that stay.
 // - `occurrence` is the stored time off that is being edited.
 // - `events` holds at least the events of the new and the stored dates.
+import { sumBy } from '../collections.js';
 import { planEventSave, planOccurrenceDeletion, planOccurrenceEdit } from '../events/occurrenceChanges.js';
 import { WORK_TYPE_ID } from '../records/builtInRecords.js';
 import { getOccurrenceKey } from '../recurrence/expandEvents.js';
@@ -17,8 +18,9 @@ import {
   planShiftRestoration,
 } from './replacedShifts.js';
 import { isDateInRange, listShiftsInRange } from './shiftOccurrences.js';
+import { hasValidTimeOffDates, MAX_TIME_OFF_DAYS } from './timeOffForm.js';
+import { listCountedDates } from './timeOffSummary.js';
 
-export const MAX_TIME_OFF_DAYS = 366;
 export const TIME_OFF_TITLES = { vacation: 'Vacation', sick: 'Sick day' };
 
 export function getTimeOffRange({ firstDate, lastDate }) {
@@ -49,7 +51,8 @@ function listOverlaps({ events, occurrence }, range) {
  * - `shifts` are all shifts on its dates, including those that time off has already replaced;
  * - `replacedShifts` are the ones that are not kept, and `paidMinutes` is their total;
  * - `restoredShifts` return to the calendar;
- * - `overlaps` are the dates that it takes from other time off.
+ * - `overlaps` are the dates that it takes from other time off;
+ * - `countedDayCount` follows `countsShiftDaysOnly`, which defaults to true if any shift is replaced.
  */
 export function previewTimeOff(draft) {
   const { timeOff, events, occurrence } = draft;
@@ -71,20 +74,29 @@ export function previewTimeOff(draft) {
     ...editedEvents.flatMap((event) => listRestorableShifts(event, events)),
     ...otherEvents.flatMap((event) => listRestorableShifts(event, events)).filter(isInRange),
   ].filter((shift) => !isReplaced(shift));
-  const paidMinutes = replacedShifts.reduce((sum, shift) => sum + getPaidMinutes(shift), 0);
-  return { shifts, replacedShifts, restoredShifts, overlaps, paidMinutes };
+  const countsShiftDaysOnly = timeOff.countsShiftDaysOnly ?? replacedShifts.length > 0;
+  return {
+    shifts,
+    replacedShifts,
+    restoredShifts,
+    overlaps,
+    paidMinutes: sumBy(replacedShifts, getPaidMinutes),
+    countsShiftDaysOnly,
+    countedDayCount: listCountedDates(range, { countsShiftDaysOnly, replacedShifts }).length,
+  };
 }
 
 /** Adds time off, or changes the stored `draft.occurrence`. */
 export function planTimeOff(draft, context) {
   const { timeOff, events, timeZone, occurrence } = draft;
   const range = getTimeOffRange(timeOff);
-  const dayCount = countDaysBetween(range.startDate, range.endDate);
-  if (dayCount < 1 || dayCount > MAX_TIME_OFF_DAYS) {
-    throw new RangeError(`timeOff must cover 1 to ${MAX_TIME_OFF_DAYS} days; received ${dayCount}`);
+  if (!hasValidTimeOffDates(timeOff)) {
+    throw new RangeError(
+      `timeOff must cover 1 to ${MAX_TIME_OFF_DAYS} days; received ${timeOff.firstDate} to ${timeOff.lastDate}`,
+    );
   }
 
-  const { replacedShifts, restoredShifts, overlaps } = previewTimeOff(draft);
+  const { replacedShifts, restoredShifts, overlaps, countsShiftDaysOnly } = previewTimeOff(draft);
   const replacements = replacedShifts.map((shift) =>
     shift.replacedShift
       ? { changes: [], replacedShift: shift.replacedShift }
@@ -94,7 +106,7 @@ export function planTimeOff(draft, context) {
     planAllDayDateRemoval(event, dates, context),
   );
 
-  const { kind, calendarId, isPaid = true, countsShiftDaysOnly = false, noteText } = timeOff;
+  const { kind, calendarId, isPaid = true, noteText } = timeOff;
   const fields = {
     typeId: WORK_TYPE_ID,
     calendarId,

@@ -12,7 +12,8 @@ import {
 } from '../../../test/support/shifts.js';
 import { getNoteText } from '../events/notes.js';
 import { eventSchema } from '../records/eventSchema.js';
-import { planTimeOff, planTimeOffDeletion } from './timeOffChanges.js';
+import { planTimeOff, planTimeOffDeletion, previewTimeOff } from './timeOffChanges.js';
+import { getTimeOffValues } from './timeOffForm.js';
 
 const MONDAY = '2027-01-04';
 const TUESDAY = '2027-01-05';
@@ -122,6 +123,16 @@ describe('adding time off', () => {
     assert.doesNotMatch(JSON.stringify(events), /Bring badge|Lisbon/);
   });
 
+  test('counts only the days with a shift by default', () => {
+    const { events } = buildRotationRecords();
+
+    assert.equal(previewTimeOff({ timeOff: WEEK_OFF, events }).countedDayCount, 4);
+  });
+
+  test('counts every day by default when it replaces no shift', () => {
+    assert.equal(previewTimeOff({ timeOff: WEEK_OFF, events: [] }).countedDayCount, 7);
+  });
+
   for (const lastDate of ['2027-01-03', '2028-01-05']) {
     test(`rejects the lastDate ${lastDate} for the firstDate ${MONDAY}`, () => {
       assert.throws(() => addTimeOff({ events: [] }, { lastDate }), RangeError);
@@ -188,6 +199,13 @@ describe('editing time off', () => {
     const records = addTimeOff(buildRotationRecords());
 
     assert.deepEqual(editTimeOff(records, { noteText: 'Lisbon' }).events, records.events);
+  });
+
+  test('keeps a shift that was entered on its dates since', () => {
+    const events = [buildTimeOff({ date: MONDAY, dayCount: 7 }), buildShift({ date: TUESDAY })];
+    const values = getTimeOffValues(getTimeOffOccurrence({ events }), { events, notesById: new Map() });
+
+    assert.equal(formatShiftInitials(editTimeOff({ events }, values).events, MONDAY, 2), '-D');
   });
 
   test('changes one occurrence of imported recurring time off', () => {

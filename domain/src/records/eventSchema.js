@@ -65,7 +65,7 @@ export const replacedShiftSchema = z.object({
 /** With `countsShiftDaysOnly`, only the dates of `replacedShifts` count against the allowance. */
 const timeOffDetailsSchema = z.object({
   isPaid: z.boolean(),
-  countsShiftDaysOnly: z.boolean().optional(),
+  countsShiftDaysOnly: z.boolean().default(false),
   replacedShifts: z.array(replacedShiftSchema).max(MAX_REPLACED_SHIFTS),
 });
 

@@ -19,6 +19,7 @@ export const MAX_BATCH_RECORDS = 500;
 export const MAX_BODY_BYTES = 1024 * 1024;
 export const MIN_ROTATION_LENGTH_DAYS = 2;
 export const MAX_ROTATION_LENGTH_DAYS = 56;
+export const MAX_OVERTIME_WINDOW_DAYS = 28;
 
 const minorUnitsSchema = z.int().min(0).max(1_000_000_000);
 
@@ -32,9 +33,9 @@ export const payRulesSchema = z.object({
     z
       .int()
       .min(1)
-      .max(28 * 24 * 60),
+      .max(MAX_OVERTIME_WINDOW_DAYS * 24 * 60),
   ),
-  overtimeWindowDays: z.int().min(7).max(28).default(7),
+  overtimeWindowDays: z.int().min(7).max(MAX_OVERTIME_WINDOW_DAYS).default(7),
   overtimeWindowStartDate: createNullableSchema(dateSchema),
   overtimeMultiplier: z.number().min(1).max(10).default(1.5),
 });

@@ -2,7 +2,7 @@ import ICAL from 'ical.js';
 
 import { addDaysToDate } from '../../time/dates.js';
 import { getLastDate, getStartDate } from '../eventDates.js';
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../../collections.js';
 import { buildSeriesComponents, buildSingleComponent } from './icsEvents.js';
 import { buildTimeZoneComponent, listTransitions } from './icsTimeZones.js';
 

@@ -1,6 +1,6 @@
 import { getZonedDate } from '../../time/zones.js';
 import { assertEventCount, assertFileSize, ImportError } from '../errors.js';
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../../collections.js';
 import { createParseContext } from '../parseContext.js';
 import { runToCompletion } from '../runToCompletion.js';
 import { findIanaTimeZone } from '../timeZoneNames.js';

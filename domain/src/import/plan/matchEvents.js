@@ -1,7 +1,7 @@
 // Pairs a file's events with the events of earlier imports. A group is the stored events that share one
 // `importKey`: one event, or a series with the parts and occurrences that were split from it.
 import { getStartDate, occursInRange } from '../eventDates.js';
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../../collections.js';
 import { getContentHash, getIdentityHash } from '../importKeys.js';
 
 const MAX_MOVED_EVENT_COUNT = 2;

@@ -4,7 +4,7 @@ import { parseNoteId } from '../../events/notes.js';
 import { createPutChange } from '../../records/changes.js';
 import { getOccurrenceKey } from '../../recurrence/expandEvents.js';
 import { getStartDate, occursOnDate } from '../eventDates.js';
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../../collections.js';
 import { getMainEvent } from './matchEvents.js';
 
 /** Lists `{ text, event, date }` for the own notes that `deletions` erase; a series' note has no date. */

@@ -2,7 +2,7 @@ import { expandEvents } from '../../recurrence/expandEvents.js';
 import { getMonth } from '../../time/dates.js';
 import { getWindow, getZonedDate } from '../../time/zones.js';
 import { getLastDate, getStartDate } from '../eventDates.js';
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../../collections.js';
 
 function listEventChanges({ changes }) {
   return changes.filter(({ collection }) => collection === 'events');

@@ -1,6 +1,6 @@
 // A grid has a row per person and a column per day. It can repeat its header for each week or month.
 import { addDaysToDate, getModulus, getWeekday } from '../../time/dates.js';
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../../collections.js';
 import { isDateText } from './cellKinds.js';
 import { findTitleMonth, parseDateCell, parseWeekday } from './dateCells.js';
 import { hasWeekdayInitials, listDateColumns, listWeekdayColumns } from './gridHeaders.js';

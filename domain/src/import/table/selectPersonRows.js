@@ -1,4 +1,4 @@
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../../collections.js';
 import { foldText } from './text.js';
 
 const EVERYONE = '*';
