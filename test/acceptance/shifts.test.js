@@ -72,7 +72,7 @@ test('a break as long as the shift is rejected beside its field', async () => {
   const { getStore } = await renderApp();
   await pressControls(['Shifts', 'Late']);
 
-  await enterText('Unpaid break in minutes', '480');
+  await enterText('Break', '480');
   await pressControl('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter whole minutes, fewer than the shift lasts.');

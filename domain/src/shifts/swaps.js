@@ -5,6 +5,8 @@ import {
   planOccurrenceDeletion,
   planOccurrenceEdit,
 } from '../events/occurrenceChanges.js';
+import { listShiftsInRange } from '../pay/shiftOccurrences.js';
+import { getTimeOffRange, planTimeOff } from '../pay/timeOffChanges.js';
 import { expandEvents, getFirstOccurrence, getOccurrenceKey } from '../recurrence/expandEvents.js';
 import { addDaysToDate, countDaysBetween } from '../time/dates.js';
 import { getZonedDate } from '../time/zones.js';
@@ -53,6 +55,15 @@ export function planShiftSwap({ occurrence, swap, events, timeZone }, context) {
     ...planOccurrenceEdit(occurrence, swap, context),
     ...planNoteTransfer(listErasedNotes(removals, events, context), [], context),
   ];
+}
+
+/** Replaces the shifts on the date of `occurrence` with time off. The shifts of other calendars stay. */
+export function planDayOff({ occurrence: { event, date }, kind, isPaid, events, timeZone }, context) {
+  const timeOff = { kind, isPaid, firstDate: date, lastDate: date, calendarId: event.calendarId };
+  const keptShiftKeys = listShiftsInRange(events, getTimeOffRange(timeOff))
+    .filter((shift) => shift.event.calendarId !== event.calendarId)
+    .map(getOccurrenceKey);
+  return planTimeOff({ timeOff: { ...timeOff, keptShiftKeys }, events, timeZone }, context);
 }
 
 /** Removes one shift without counting time off. */

@@ -19,7 +19,7 @@ import {
 } from '../../../test/support/shifts.js';
 import { getOccurrenceKey } from '../recurrence/expandEvents.js';
 import { getZonedDate } from '../time/zones.js';
-import { createDateSwap, createTemplateSwap, planShiftRemoval, planShiftSwap } from './swaps.js';
+import { createDateSwap, createTemplateSwap, planDayOff, planShiftRemoval, planShiftSwap } from './swaps.js';
 
 // DDNN---- from 4 January. The pattern repeats on the 12th.
 const RECORDS = buildRotationRecords();
@@ -158,6 +158,37 @@ describe('moving to another day', () => {
     assert.equal(
       formatShiftInitials(moveShift({ events }, '2027-01-04', '2027-01-09').events, '2027-01-08', 1),
       'N',
+    );
+  });
+});
+
+describe('taking the day off', () => {
+  function takeDayOff(records, date) {
+    const input = {
+      occurrence: getShift(records, date),
+      kind: 'sick',
+      events: records.events,
+      timeZone: TIME_ZONE,
+    };
+    return applyPlan(records, (context) => planDayOff(input, context));
+  }
+
+  test("takes one shift from a rotation and keeps the previous night's", () => {
+    assert.equal(formatTwoRepetitions(takeDayOff(RECORDS, '2027-01-07')), 'DDN-----DDNN----');
+  });
+
+  test("replaces both parts of a split shift but not another job's shift", () => {
+    const events = [
+      buildShift({ endTime: '11:00' }),
+      buildShift({ startTime: '15:00' }),
+      buildTemplateShift(NIGHT_TEMPLATE, { calendarId: 'cafe' }),
+    ];
+
+    const occurrences = listOccurrencesOnDate(takeDayOff({ events }, '2027-01-08').events, '2027-01-08');
+
+    assert.deepEqual(
+      occurrences.map(({ event }) => event.title),
+      ['Sick day', 'Night'],
     );
   });
 });

@@ -5,13 +5,18 @@ import { t } from '../../i18n/index.js';
 
 const TIME_OFF_ICONS = { vacation: 'beach', sick: 'medical-bag' };
 
+export function getTimeOffAppearance({ colors }, timeOffKind) {
+  return {
+    icon: TIME_OFF_ICONS[timeOffKind],
+    backgroundColor: colors.freeTime,
+    textColor: colors.onFreeTime,
+  };
+}
+
 /** Returns `{ icon, backgroundColor, textColor }` for an occurrence of a shift or of time off. */
 export function getWorkAppearance(theme, occurrence, templatesById) {
   const { timeOffKind, shiftTemplateId } = occurrence.event;
-  if (timeOffKind) {
-    const { freeTime, onFreeTime } = theme.colors;
-    return { icon: TIME_OFF_ICONS[timeOffKind], backgroundColor: freeTime, textColor: onFreeTime };
-  }
+  if (timeOffKind) return getTimeOffAppearance(theme, timeOffKind);
   const color = templatesById.get(shiftTemplateId)?.color;
   return getShiftAppearance(theme, { isNight: isNightShift(occurrence), color });
 }

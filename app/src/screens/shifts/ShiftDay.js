@@ -5,16 +5,16 @@ import { Icon, useTheme } from 'react-native-paper';
 import { MiniDay } from '../../components/MiniDay.js';
 import { RADIUS } from '../../constants/tokens.js';
 import { t } from '../../i18n/index.js';
-import { getOccurrenceAppearance } from './appearance.js';
+import { getWorkAppearance } from '../calendar/workAppearance.js';
 import { useShiftText } from './useShiftText.js';
 
 const MAX_MARK_COUNT = 2;
 
 /** Selected shifts fill the whole day. Other shifts and time off are small badges under the number. */
-export function ShiftDay({ selectedShifts, existingOccurrences, templates, ...dayProps }) {
+export function ShiftDay({ selectedShifts, existingOccurrences, templatesById, ...dayProps }) {
   const theme = useTheme();
   const { describeOccurrence } = useShiftText();
-  const getAppearance = (occurrence) => getOccurrenceAppearance(theme, occurrence, templates);
+  const getAppearance = (occurrence) => getWorkAppearance(theme, occurrence, templatesById);
   const { backgroundColor, textColor } = selectedShifts.length > 0 ? getAppearance(selectedShifts[0]) : {};
   const markedShifts = selectedShifts.slice(0, MAX_MARK_COUNT);
   const markedOccurrences = existingOccurrences.slice(0, MAX_MARK_COUNT - markedShifts.length);

@@ -23,19 +23,19 @@ export function ShiftMonth({
 }) {
   const { timeZone } = useClock();
   const workOccurrences = occurrences.filter(isWorkOccurrence);
+  const templatesById = new Map(templates.map((template) => [template.id, template]));
 
   function renderDay(date) {
-    const dayShifts = selectedShifts.filter((shift) => shift.date === date);
+    const isMarked = (occurrence) => isMarkedOnDate(occurrence, date, timeZone);
+    const dayShifts = selectedShifts.filter(isMarked);
     return (
       <ShiftDay
         date={date}
         selectedShifts={dayShifts}
-        existingOccurrences={workOccurrences.filter((occurrence) =>
-          isMarkedOnDate(occurrence, date, timeZone),
-        )}
-        templates={templates}
+        existingOccurrences={workOccurrences.filter(isMarked)}
+        templatesById={templatesById}
         isSelected={onPressDate && dayShifts.length > 0}
-        isFlagged={conflicts.some(({ shift }) => shift.date === date)}
+        isFlagged={conflicts.some(({ shift }) => isMarked(shift))}
         onPress={onPressDate && (() => onPressDate(date))}
       />
     );

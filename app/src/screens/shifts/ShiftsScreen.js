@@ -14,6 +14,7 @@ import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl.js';
 import { t } from '../../i18n/index.js';
 import { RotationCard } from './rotations/RotationCard.js';
 import { TemplateRow } from './templates/TemplateRow.js';
+import { WorkDisabledNotice } from './WorkDisabledNotice.js';
 
 const LINKS = [
   { routeName: 'PaySettings', textKey: 'shifts.tab.pay', icon: 'cash', colorRole: 'secondary' },
@@ -29,6 +30,7 @@ export function ShiftsScreen({ navigation }) {
 
   return (
     <Screen header={<ScreenHeader title={t('common.tabs.shifts')} />} scrollViewProps={{ refreshControl }}>
+      <WorkDisabledNotice />
       <View style={styles.actions}>
         <Button
           icon="calendar-multiselect"

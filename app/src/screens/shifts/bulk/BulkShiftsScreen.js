@@ -17,11 +17,12 @@ import { Section } from '../../../components/Section.js';
 import { useClock } from '../../../contexts/ClockContext.js';
 import { useRecords, useSnapshot, useStore } from '../../../contexts/StoreContext.js';
 import { useCommit } from '../../../hooks/useCommit.js';
+import { useEditorCompletion } from '../../../hooks/useEditorCompletion.js';
 import { useOccurrences } from '../../../hooks/useOccurrences.js';
 import { t } from '../../../i18n/index.js';
 import { ConflictNotice } from '../ConflictNotice.js';
+import { createCalendarExit } from '../createCalendarExit.js';
 import { ShiftMonth } from '../ShiftMonth.js';
-import { useEditorExit } from '../useEditorExit.js';
 import { BulkSummary } from './BulkSummary.js';
 import { TemplatePicker } from './TemplatePicker.js';
 import { useAssignments } from './useAssignments.js';
@@ -56,7 +57,7 @@ function BulkShiftsForm({ templates, initialMonth }) {
   const [selectedTemplateId, setSelectedTemplateId] = useState(null);
   const [resolution, setResolution] = useState('skip');
   const { assignments, toggleDate } = useAssignments();
-  const { isSubmitting, submitAndExit } = useEditorExit(assignments.length > 0);
+  const { isFinishing, finishEditing } = useEditorCompletion(assignments.length > 0);
   const occurrences = useOccurrences(getMonthRange(month));
   const selectedTemplate = templates.find(({ id }) => id === selectedTemplateId) ?? templates[0];
 
@@ -67,9 +68,7 @@ function BulkShiftsForm({ templates, initialMonth }) {
 
   // Once stored, the shifts would conflict with themselves while the screen closes.
   const [submittedView, setSubmittedView] = useState(null);
-  const view = isSubmitting
-    ? submittedView
-    : { preview: previewBulkShifts(readBatch(snapshot)), occurrences };
+  const view = isFinishing ? submittedView : { preview: previewBulkShifts(readBatch(snapshot)), occurrences };
   const { selectedShifts, shifts, conflicts } = view.preview;
 
   async function saveBatch() {
@@ -84,7 +83,7 @@ function BulkShiftsForm({ templates, initialMonth }) {
 
   function submitBatch() {
     setSubmittedView(view);
-    submitAndExit(saveBatch, shifts[0].date);
+    finishEditing(saveBatch, createCalendarExit(shifts[0].date));
   }
 
   return (
@@ -100,7 +99,7 @@ function BulkShiftsForm({ templates, initialMonth }) {
         <BulkSummary
           preview={view.preview}
           resolution={resolution}
-          isSubmitting={isSubmitting}
+          isSubmitting={isFinishing}
           onSubmit={submitBatch}
         />
       }

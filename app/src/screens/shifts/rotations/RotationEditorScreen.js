@@ -1,6 +1,7 @@
 import {
   findRotationPresetId,
   getChangeDate,
+  getLaterDate,
   getMonth,
   getRotationPattern,
   ROTATION_PRESET_IDS,
@@ -11,14 +12,14 @@ import { useWatch } from 'react-hook-form';
 import { Button } from '../../../components/Button.js';
 import { CalendarField } from '../../../components/CalendarField.js';
 import { Chip, ChipGroup } from '../../../components/Chip.js';
+import { EditorScreen } from '../../../components/EditorScreen.js';
 import { MissingRecordScreen } from '../../../components/MissingRecordScreen.js';
-import { Screen } from '../../../components/Screen.js';
-import { ScreenHeader } from '../../../components/ScreenHeader.js';
 import { RowGroup } from '../../../components/Section.js';
 import { FormTextField } from '../../../components/TextField.js';
 import { useRecord } from '../../../contexts/StoreContext.js';
+import { useEditorCompletion } from '../../../hooks/useEditorCompletion.js';
 import { t } from '../../../i18n/index.js';
-import { useEditorExit } from '../useEditorExit.js';
+import { createCalendarExit } from '../createCalendarExit.js';
 import { PatternEditor } from './PatternEditor.js';
 import { RotationDateRows } from './RotationDateRows.js';
 import { getDefaultRotationName } from './rotationForm.js';
@@ -35,7 +36,7 @@ export function RotationEditorScreen({ route }) {
   const [resolution, setResolution] = useState('skip');
   const { errors, isDirty } = form.formState;
   const isMissing = Boolean(rotationId) && !previousRotation;
-  const { isSubmitting, submitAndExit } = useEditorExit(isDirty && !isMissing);
+  const { isFinishing, finishEditing } = useEditorCompletion(isDirty && !isMissing);
 
   const { rotation, templates, today } = draft;
   const pattern = getRotationPattern(rotation.shiftTemplateIds, templates);
@@ -50,34 +51,23 @@ export function RotationEditorScreen({ route }) {
 
   function submitRotation({ customName }) {
     const namedDraft = { ...draft, resolution, rotation: { ...rotation, name: customName || defaultName } };
-    const calendarDate = rotation.firstDate > today ? rotation.firstDate : today;
-    return submitAndExit(() => saveRotation(namedDraft, newTemplates), rotationId ? null : calendarDate);
+    const exitAction = rotationId ? undefined : createCalendarExit(getLaterDate(rotation.firstDate, today));
+    return finishEditing(() => saveRotation(namedDraft, newTemplates), exitAction);
   }
 
-  if (isMissing && !isSubmitting) {
+  if (isMissing && !isFinishing) {
     return <MissingRecordScreen screenTitle={title} title={t('shifts.rotation.missing')} />;
   }
 
   return (
-    <Screen
-      header={
-        <ScreenHeader title={title} exit="close">
-          <Button
-            disabled={form.formState.isSubmitting || isSubmitting}
-            onPress={form.handleSubmit(submitRotation)}
-          >
-            {t('common.save')}
-          </Button>
-        </ScreenHeader>
-      }
-    >
+    <EditorScreen title={title} isSaveDisabled={isFinishing} onSave={form.handleSubmit(submitRotation)}>
       <ChipGroup isScrollable>
         {ROTATION_PRESET_IDS.map((presetId) => (
           <Chip
             key={presetId}
             label={t(`shifts.rotation.presets.${presetId}.label`)}
             isSelected={presetId === selectedPresetId}
-            onPress={() => applyPreset(presetId)}
+            onPress={() => presetId !== selectedPresetId && applyPreset(presetId)}
           />
         ))}
       </ChipGroup>
@@ -107,13 +97,13 @@ export function RotationEditorScreen({ route }) {
           mode="text"
           icon="trash-can-outline"
           isDestructive
-          disabled={isSubmitting}
-          onPress={() => submitAndExit(() => deleteRotation(previousRotation))}
+          disabled={isFinishing}
+          onPress={() => finishEditing(() => deleteRotation(previousRotation))}
         >
           {t('shifts.rotation.delete')}
         </Button>
       )}
-    </Screen>
+    </EditorScreen>
   );
 }
 

@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { CalendarField } from '../../../components/CalendarField.js';
 import { ColorPicker } from '../../../components/ColorPicker.js';
 import { TimeField } from '../../../components/DateTimeFields.js';
+import { InputRow } from '../../../components/InputRow.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { OptionRow } from '../../../components/OptionRow.js';
 import { RowGroup } from '../../../components/Section.js';
@@ -48,19 +49,19 @@ export function TemplateFields({ form: { control, setValue } }) {
             onChange={createSetter('endTime')}
           />
         </ListRow>
+        <InputRow
+          control={control}
+          name="breakMinutes"
+          icon="coffee-outline"
+          title={t('shifts.template.break')}
+          subtitle={t('shifts.paidDuration', { duration: formatDuration(getTemplatePaidMinutes(template)) })}
+          unit={t('shifts.template.minutesUnit')}
+          errorText={t('shifts.template.breakError')}
+          placeholder="0"
+          inputMode="numeric"
+        />
         <CalendarField value={calendarId} onChange={createSetter('calendarId')} />
       </RowGroup>
-      <FormTextField
-        control={control}
-        name="breakMinutes"
-        icon="coffee-outline"
-        label={t('shifts.template.breakMinutes')}
-        hint={t('shifts.paidDuration', { duration: formatDuration(getTemplatePaidMinutes(template)) })}
-        errorText={t('shifts.template.breakError')}
-        inputMode="numeric"
-        returnKeyType="done"
-        selectTextOnFocus
-      />
       <RowGroup title={t('common.color')}>
         <OptionRow
           left={<TemplateTile template={{ ...template, color: null }} />}

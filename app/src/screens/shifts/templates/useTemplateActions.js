@@ -22,7 +22,9 @@ export function useTemplateActions() {
   const { showDialog } = useFeedback();
 
   function createTemplate(fields) {
-    return commit(({ createId }) => [createPutChange('shiftTemplates', { ...fields, id: createId() })]);
+    return commit(({ createId }) => [createPutChange('shiftTemplates', { ...fields, id: createId() })], {
+      message: t('shifts.template.saved', { label: fields.label }),
+    });
   }
 
   function readTemplateChange(previousTemplate, fields) {
