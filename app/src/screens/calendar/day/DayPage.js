@@ -9,6 +9,9 @@ import { RowGroup } from '../../../components/Section.js';
 import { SPACING } from '../../../constants/tokens.js';
 import { useSyncRefreshControl } from '../../../hooks/useSyncRefreshControl.js';
 import { t } from '../../../i18n/index.js';
+import { ShiftActions } from '../../shifts/ShiftActions.js';
+import { HabitSection } from '../../tracking/HabitSection.js';
+import { HealthSection } from '../../tracking/HealthSection.js';
 import { useDaySummaries } from '../useDaySummaries.js';
 import { useIsWorkEnabled } from '../useIsWorkEnabled.js';
 import { EventList, OccurrenceRow } from './EventList.js';
@@ -50,10 +53,13 @@ export const DayPage = memo(function DayPage({ date }) {
       {shifts.map((occurrence) => (
         <Fragment key={getOccurrenceKey(occurrence)}>
           <ShiftCard occurrence={occurrence} date={date} />
+          <ShiftActions occurrence={occurrence} />
         </Fragment>
       ))}
       {events.length > 0 && <EventList occurrences={events} date={date} />}
       {isWorkEnabled && !hasWork && <QuickShifts date={date} />}
+      <HabitSection date={date} />
+      <HealthSection date={date} />
     </ScrollView>
   );
 });

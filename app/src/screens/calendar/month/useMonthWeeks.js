@@ -14,6 +14,8 @@ import { useClock } from '../../../contexts/ClockContext.js';
 import { useRecordsById } from '../../../contexts/StoreContext.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
 import { t } from '../../../i18n/index.js';
+import { useHealthLogTypeIds } from '../../tracking/useHealthLogTypeIds.js';
+import { usePeriodMarks } from '../../tracking/usePeriodMarks.js';
 import { useDaySummaries } from '../useDaySummaries.js';
 import { getWorkAppearance } from '../workAppearance.js';
 import { describeDay } from './describeDay.js';
@@ -35,6 +37,8 @@ export function useMonthWeeks(month) {
   const templatesById = useRecordsById('shiftTemplates');
   const range = getMonthGridRange(month, weekStart);
   const summariesByDate = useDaySummaries(range);
+  const periodMarksByDate = usePeriodMarks(range);
+  const healthTypeIdsByDate = useHealthLogTypeIds(range);
 
   function getTypeColor(typeId) {
     const eventType = eventTypesById.get(typeId);
@@ -43,8 +47,8 @@ export function useMonthWeeks(month) {
 
   function createDay(date) {
     const summary = summariesByDate.get(date);
-    const periodMark = undefined;
-    const healthTypeIds = [];
+    const periodMark = periodMarksByDate.get(date);
+    const healthTypeIds = healthTypeIdsByDate.get(date) ?? [];
     const isToday = date === today;
     return {
       date,
