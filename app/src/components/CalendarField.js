@@ -1,15 +1,11 @@
-import { useTheme } from 'react-native-paper';
-
-import { getAccentColor } from '../constants/colors.js';
 import { useRecords } from '../contexts/StoreContext.js';
 import { useActiveOutgoingShares } from '../hooks/useShares.js';
 import { t } from '../i18n/index.js';
-import { IconTile } from './IconTile.js';
+import { CalendarTile } from './CalendarTile.js';
 import { SelectRow } from './SelectRow.js';
 
 /** A row that chooses a calendar id and says who can see that calendar. */
 export function CalendarField({ value, onChange }) {
-  const theme = useTheme();
   const calendars = useRecords('calendars');
   const shares = useActiveOutgoingShares();
 
@@ -30,7 +26,7 @@ export function CalendarField({ value, onChange }) {
         value: id,
         title: name,
         subtitle: describeAudience(id),
-        left: <IconTile icon="calendar" color={getAccentColor(theme, color)} />,
+        left: <CalendarTile calendarId={id} color={color} />,
       }))}
     />
   );

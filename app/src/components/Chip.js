@@ -44,10 +44,11 @@ export function Chip({ label, icon, iconColor, color, isSelected = false, role =
 }
 
 /** Wraps chips onto several lines or, with `isScrollable`, scrolls one line from edge to edge. */
-export function ChipGroup({ isScrollable = false, children }) {
+export function ChipGroup({ ref, isScrollable = false, children }) {
   if (!isScrollable) return <View style={styles.wrappingGroup}>{children}</View>;
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

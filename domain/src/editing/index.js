@@ -3,7 +3,7 @@ export * from './draftChanges.js';
 export * from './draftOccurrences.js';
 export * from './draftSpans.js';
 export * from './eventDraft.js';
-export { findClampedMonthDay, listMonthlyModes } from './repeatDays.js';
+export { buildDayParts, findClampedMonthDay, listMonthlyModes } from './repeatDays.js';
 export * from './repeatOptions.js';
 export * from './searchIndex.js';
 export { getMatchExcerpt, markMatchingWords, parseSearchTerms } from './searchText.js';

@@ -41,7 +41,7 @@ export const categories = {
   },
   deletion: {
     title: 'Delete “%{name}”?',
-    question: 'What should happen to its %{contents}?',
+    question: 'What should happen to the %{contents} in it?',
     events: { one: '1 event', other: '%{count} events' },
     shiftTemplates: { one: '1 shift template', other: '%{count} shift templates' },
     rotations: { one: '1 rotation', other: '%{count} rotations' },

@@ -12,7 +12,7 @@ export const editor = {
   endTime: 'End time',
   nextDay: 'Next day',
   dayCount: { one: '1 day', other: '%{count} days' },
-  otherZone: { title: 'Times are in %{zone} time', message: 'Where you are, that is %{date}, %{times}.' },
+  otherZone: { title: 'Times are in %{zone} time', message: 'Your time: %{date}, %{times}' },
   overlap: {
     title: { one: 'Overlaps another event', other: 'Overlaps %{count} events' },
     more: 'and %{count} more',

@@ -5,14 +5,12 @@ export const stats = {
   unknownValue: '–',
   allDisabled: {
     title: 'Nothing to count yet',
-    message:
-      'Stats follow the types you have on. Switch on Work, Period or Poop, or add a habit of your own.',
-    action: 'Open Settings',
+    message: 'Stats follow the types you have on. Switch on Work, Period or Poop, or add a habit.',
+    action: 'Choose types',
   },
   habits: {
     title: 'Habits',
     prompt: 'Gym, vitamins, an early night: tick a habit off each day and watch the streak grow.',
-    showMore: 'Show %{count} more',
   },
   type: {
     currentStreak: 'Current streak',
@@ -31,14 +29,17 @@ export const stats = {
   period: {
     needsTwoPeriods: 'Log at least two periods to see cycle insights.',
     noAverage: 'No prediction yet',
-    needsTypicalCycle: 'It takes a cycle of %{minDays}–%{maxDays} days.',
+    needsTypicalCycle: 'Needs a cycle of %{minDays}–%{maxDays} days.',
     futureLogs: 'Entries after today are not counted yet.',
     logToday: 'Log today',
     cycleDay: 'Day %{cycleDay}',
     ofAverage: 'of about %{averageDays}',
     ofThisCycle: 'of this cycle',
     nextExpected: 'Next period expected',
-    overdue: { one: 'Expected %{date}, 1 day ago', other: 'Expected %{date}, %{count} days ago' },
+    overdue: {
+      one: 'Expected %{date}, 1\u00A0day\u00A0ago',
+      other: 'Expected %{date}, %{count}\u00A0days\u00A0ago',
+    },
     averageCycle: 'Avg. cycle',
     averagePeriod: 'Avg. period',
     recentCycles: 'Recent cycles',

@@ -6,7 +6,7 @@ import { RowGroup } from '../../components/Section.js';
 import { FormTextField } from '../../components/TextField.js';
 import { SPACING } from '../../constants/tokens.js';
 import { t } from '../../i18n/index.js';
-import { CategoryIcon } from './CategoryIcon.js';
+import { CategoryTile } from './CategoryTile.js';
 
 /** The screen for the result of `useCategoryForm`: the name, `optionRow`, the colour, then `children`. */
 export function CategoryForm({ heading, form, optionRow, children }) {
@@ -17,7 +17,7 @@ export function CategoryForm({ heading, form, optionRow, children }) {
     <EditorScreen title={heading} isSaveDisabled={isFinishing} onSave={saveRecord}>
       <View style={styles.identity}>
         <View style={styles.preview}>
-          <CategoryIcon category={values} />
+          <CategoryTile category={values} />
         </View>
         <FormTextField
           control={control}
@@ -40,6 +40,6 @@ export function CategoryForm({ heading, form, optionRow, children }) {
 
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', gap: SPACING.md, marginTop: SPACING.xs },
-  preview: { height: 50, justifyContent: 'center' },
+  preview: { paddingTop: SPACING.md },
   name: { flex: 1 },
 });

@@ -12,7 +12,7 @@ import { SPACING } from '../../constants/tokens.js';
 import { useFeedback } from '../../contexts/FeedbackContext.js';
 import { formatList } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
-import { CategoryIcon } from './CategoryIcon.js';
+import { CategoryTile } from './CategoryTile.js';
 
 function describeContents(contents) {
   return formatList(
@@ -95,7 +95,7 @@ export function DeleteCategoryButton({
         {targets.map((target) => (
           <OptionRow
             key={target.id}
-            left={<CategoryIcon category={target} />}
+            left={<CategoryTile category={target} />}
             title={t('categories.deletion.moveTo', { name: target.name })}
             subtitle={describeTarget(target)}
             isSelected={target.id === targetId}

@@ -17,14 +17,14 @@ import { useActiveOutgoingShares } from '../../hooks/useShares.js';
 import { joinDetails } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { describeAudienceSize } from './audience.js';
-import { CategoryIcon } from './CategoryIcon.js';
+import { CategoryTile } from './CategoryTile.js';
 
 function EventTypeRow({ eventType }) {
   const { id, kind, name, enabled, isHabit } = eventType;
   const navigation = useNavigation();
   const commit = useCommit();
   const toggleType = () => commit(() => [createPutChange('eventTypes', { ...eventType, enabled: !enabled })]);
-  const rowProps = { left: <CategoryIcon category={eventType} />, title: name };
+  const rowProps = { left: <CategoryTile category={eventType} />, title: name };
 
   if (kind !== 'custom') {
     const subtitle = isHealthType(eventType) && t('categories.types.health');
@@ -75,7 +75,7 @@ export function TypesAndCalendarsScreen({ navigation }) {
         {calendars.map((calendar) => (
           <ListRow
             key={calendar.id}
-            left={<CategoryIcon category={calendar} />}
+            left={<CategoryTile category={calendar} />}
             title={calendar.name}
             subtitle={joinDetails([
               calendar === defaultCalendar && t('categories.calendars.default'),

@@ -4,16 +4,20 @@ import {
   getSpanOccurrence,
   getZonedDate,
   listDraftOverlaps,
+  truncateText,
 } from '@daymoon/domain';
+import { useMemo } from 'react';
 
 import { Notice } from '../../components/Notice.js';
 import { useClock } from '../../contexts/ClockContext.js';
-import { useOccurrences } from '../../hooks/useOccurrences.js';
+import { useStore } from '../../contexts/StoreContext.js';
 import { useTimeFormat } from '../../hooks/useTimeFormat.js';
 import { formatShortDate, joinDetails } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
+import { listOccurrences } from '../../services/store/selectors.js';
 
 const MAX_LISTED_OVERLAPS = 3;
+const MAX_LISTED_TITLE_LENGTH = 22;
 
 export function TimeZoneNotice({ span }) {
   const { timeZone, today } = useClock();
@@ -34,15 +38,34 @@ export function TimeZoneNotice({ span }) {
   );
 }
 
+/** Does not subscribe to the store, or a saved draft would overlap itself while the editor closes. */
+function useNearbyOccurrences(span) {
+  const store = useStore();
+  const { timeZone } = useClock();
+  const { startDate, endDate } = getOverlapRange(span);
+  return useMemo(
+    () => listOccurrences(store, { startDate, endDate }, timeZone),
+    [store, startDate, endDate, timeZone],
+  );
+}
+
+function shortenTitle(title) {
+  const prefix = truncateText(title, MAX_LISTED_TITLE_LENGTH);
+  return prefix === title ? title : `${prefix.trimEnd()}…`;
+}
+
 export function OverlapNotice({ draft, editedOccurrence }) {
   const { formatInterval } = useTimeFormat();
-  const overlaps = listDraftOverlaps(draft, useOccurrences(getOverlapRange(draft.span)), editedOccurrence);
+  const overlaps = listDraftOverlaps(draft, useNearbyOccurrences(draft.span), editedOccurrence);
   if (overlaps.length === 0) return null;
 
   const lines = overlaps
     .slice(0, MAX_LISTED_OVERLAPS)
     .map((overlap) =>
-      joinDetails([overlap.event.title, overlap.event.allDay ? t('editor.allDay') : formatInterval(overlap)]),
+      joinDetails([
+        shortenTitle(overlap.event.title),
+        overlap.event.allDay ? t('editor.allDay') : formatInterval(overlap),
+      ]),
     );
   const unlistedCount = overlaps.length - lines.length;
   if (unlistedCount > 0) lines.push(t('editor.overlap.more', { count: unlistedCount }));

@@ -72,8 +72,16 @@ export function NewEventEditor({ heading, initialDraft, initialTypeId }) {
     });
   }
 
-  if (HealthEditor)
-    return <HealthEditor date={draftForm.draft.span.startDate} typeSelector={renderTypeChips} />;
+  if (HealthEditor) {
+    const { span, title, note } = draftForm.draft;
+    return (
+      <HealthEditor
+        date={span.startDate}
+        renderTypeChips={renderTypeChips}
+        hasHiddenInput={Boolean(title || note)}
+      />
+    );
+  }
   if (enabledTypes.every(isHealthType))
     return <NoEnabledTypes heading={heading} typeSelector={renderTypeChips(false)} />;
   return (

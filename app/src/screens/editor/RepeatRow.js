@@ -84,12 +84,13 @@ export function RepeatRow({ recurrence, span, error, onChange }) {
         <View style={styles.frequencies}>
           <ChipGroup>
             {frequencies.map((value) => (
-              <Chip
-                key={value}
-                label={t(`editor.repeat.frequency.${value}`)}
-                isSelected={value === frequency.value}
-                onPress={() => frequency.onChange(value)}
-              />
+              <View key={value} style={styles.frequency}>
+                <Chip
+                  label={t(`editor.repeat.frequency.${value}`)}
+                  isSelected={value === frequency.value}
+                  onPress={() => frequency.onChange(value)}
+                />
+              </View>
             ))}
           </ChipGroup>
         </View>
@@ -104,5 +105,6 @@ export function RepeatRow({ recurrence, span, error, onChange }) {
 
 const styles = StyleSheet.create({
   frequencies: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  frequency: { flexGrow: 1, flexBasis: '30%' },
   summary: { marginHorizontal: SPACING.lg, marginTop: SPACING.sm },
 });

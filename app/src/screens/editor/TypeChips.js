@@ -1,22 +1,16 @@
 import { useTheme } from 'react-native-paper';
 
-import { Chip, ChipGroup } from '../../components/Chip.js';
 import { getAccentColor } from '../../constants/colors.js';
+import { ChipPicker } from './ChipPicker.js';
 
 export function TypeChips({ eventTypes, selectedTypeId, onSelect }) {
   const theme = useTheme();
   return (
-    <ChipGroup isScrollable>
-      {eventTypes.map((eventType) => (
-        <Chip
-          key={eventType.id}
-          label={eventType.name}
-          icon={eventType.icon}
-          color={getAccentColor(theme, eventType.color)}
-          isSelected={eventType.id === selectedTypeId}
-          onPress={() => onSelect(eventType)}
-        />
-      ))}
-    </ChipGroup>
+    <ChipPicker
+      records={eventTypes}
+      selectedId={selectedTypeId}
+      getChipProps={({ name, icon, color }) => ({ label: name, icon, color: getAccentColor(theme, color) })}
+      onSelect={onSelect}
+    />
   );
 }

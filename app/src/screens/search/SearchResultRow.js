@@ -1,19 +1,20 @@
-import { getMatchExcerpt, isNightShift, isShift, markMatchingWords } from '@daymoon/domain';
+import { getMatchExcerpt, markMatchingWords } from '@daymoon/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
 
 import { Card } from '../../components/Card.js';
-import { IconTile } from '../../components/IconTile.js';
 import { SecondaryText } from '../../components/SecondaryText.js';
-import { getAccentColor, getShiftAppearance } from '../../constants/colors.js';
+import { TypeTile } from '../../components/TypeTile.js';
 import { FONT_FAMILIES, SPACING } from '../../constants/tokens.js';
 import { useClock } from '../../contexts/ClockContext.js';
 import { useRecord } from '../../contexts/StoreContext.js';
 import { useTimeFormat } from '../../hooks/useTimeFormat.js';
 import { formatShortDate, joinDetails } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
+import { OccurrenceTile } from '../calendar/OccurrenceTile.js';
+import { openOccurrence } from '../calendar/openOccurrence.js';
 
 function HighlightedWords({ text, terms }) {
   const { colors } = useTheme();
@@ -23,24 +24,6 @@ function HighlightedWords({ text, terms }) {
       {isMatch ? <Text style={[styles.match, { color: colors.link }]}>{word}</Text> : word}
     </Fragment>
   ));
-}
-
-function EntryIcon({ occurrence, eventType }) {
-  const theme = useTheme();
-  const template = useRecord('shiftTemplates', occurrence?.event.shiftTemplateId);
-  if (occurrence && isShift(occurrence.event)) {
-    const { icon, textColor, backgroundColor } = getShiftAppearance(theme, {
-      isNight: isNightShift(occurrence),
-      color: template?.color,
-    });
-    return <IconTile icon={icon} color={textColor} backgroundColor={backgroundColor} />;
-  }
-  return (
-    <IconTile
-      icon={eventType?.icon ?? 'calendar'}
-      color={eventType && getAccentColor(theme, eventType.color)}
-    />
-  );
 }
 
 export const SearchResultRow = memo(function SearchResultRow({ entry, terms }) {
@@ -62,8 +45,8 @@ export const SearchResultRow = memo(function SearchResultRow({ entry, terms }) {
   ]);
 
   function openEntry() {
-    const params = event ? { eventId: event.id, date: occurrence.date } : { typeId, date, poopLogId };
-    navigation.navigate(event?.timeOffKind ? 'TimeOffEditor' : 'EventEditor', params);
+    if (occurrence) openOccurrence(navigation, occurrence);
+    else navigation.navigate('EventEditor', { typeId, date, poopLogId });
   }
 
   return (
@@ -74,7 +57,7 @@ export const SearchResultRow = memo(function SearchResultRow({ entry, terms }) {
         onPress={openEntry}
       >
         <View style={styles.row}>
-          <EntryIcon occurrence={occurrence} eventType={eventType} />
+          {occurrence ? <OccurrenceTile occurrence={occurrence} /> : <TypeTile eventType={eventType} />}
           <View style={styles.fill}>
             <Text variant="titleSmall" numberOfLines={2}>
               <HighlightedWords text={title} terms={terms} />

@@ -1,9 +1,8 @@
 import { parseSearchTerms } from '@daymoon/domain';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Searchbar, useTheme } from 'react-native-paper';
 
-import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
 import { CONTROL_MAX_FONT_SCALE, SPACING } from '../../constants/tokens.js';
 import { t } from '../../i18n/index.js';
@@ -17,24 +16,25 @@ export function SearchScreen({ navigation }) {
   const terms = useMemo(() => parseSearchTerms(deferredQuery), [deferredQuery]);
 
   const header = (
-    <View style={styles.header}>
-      <IconButton icon="arrow-left" label={t('common.back')} onPress={() => navigation.goBack()} />
-      <Searchbar
-        autoFocus
-        autoCorrect={false}
-        autoCapitalize="none"
-        aria-label={t('search.label')}
-        placeholder={t('search.placeholder')}
-        icon="magnify"
-        clearIcon="close"
-        clearAccessibilityLabel={t('search.clear')}
-        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
-        value={query}
-        onChangeText={setQuery}
-        style={[styles.searchbar, { backgroundColor: colors.surfaceVariant }]}
-        inputStyle={styles.input}
-      />
-    </View>
+    <Searchbar
+      autoFocus
+      autoCorrect={false}
+      autoCapitalize="none"
+      aria-label={t('search.label')}
+      placeholder={t('search.placeholder')}
+      placeholderTextColor={colors.onSurfaceVariant}
+      icon="arrow-left"
+      iconColor={colors.onSurface}
+      searchAccessibilityLabel={t('common.back')}
+      onIconPress={() => navigation.goBack()}
+      clearIcon="close"
+      clearAccessibilityLabel={t('search.clear')}
+      maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+      value={query}
+      onChangeText={setQuery}
+      style={[styles.searchbar, { backgroundColor: colors.surfaceVariant }]}
+      inputStyle={[styles.input, { color: colors.onSurface }]}
+    />
   );
 
   return (
@@ -49,7 +49,6 @@ export function SearchScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.xs, paddingRight: SPACING.lg },
-  searchbar: { flex: 1 },
+  searchbar: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
   input: { minHeight: 0 },
 });

@@ -2,16 +2,16 @@ import { getPoopLogTime, isHabitCheckIn, listRecentActivity } from '@daymoon/dom
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
-import { IconTile } from '../../components/IconTile.js';
 import { ListRow } from '../../components/ListRow.js';
 import { RowGroup } from '../../components/Section.js';
+import { TypeTile } from '../../components/TypeTile.js';
 import { useClock, useNowMs } from '../../contexts/ClockContext.js';
 import { useRecord, useRecords } from '../../contexts/StoreContext.js';
 import { useTimeFormat } from '../../hooks/useTimeFormat.js';
 import { joinDetails } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
+import { OccurrenceTile } from '../calendar/OccurrenceTile.js';
 import { formatPeriodLog, formatPoopLog } from '../tracking/formatLogs.js';
-import { TypeIconTile } from '../tracking/TypeIconTile.js';
 import { formatRelativeDate } from './formatStats.js';
 
 export function RecentActivity() {
@@ -59,7 +59,7 @@ function ActivityRow({ entry }) {
 
   return (
     <ListRow
-      left={eventType ? <TypeIconTile eventType={eventType} /> : <IconTile icon="calendar" />}
+      left={event ? <OccurrenceTile occurrence={entry} /> : <TypeTile eventType={eventType} />}
       title={event?.title || eventType?.name}
       subtitle={joinDetails([
         formatRelativeDate('stats.activity.day', date, today),

@@ -41,7 +41,10 @@ function EnabledCards({ onPeriodCardLayout }) {
         icon="chart-box-outline"
         title={t('stats.allDisabled.title')}
         message={t('stats.allDisabled.message')}
-        action={{ label: t('stats.allDisabled.action'), onPress: () => navigation.navigate('Settings') }}
+        action={{
+          label: t('stats.allDisabled.action'),
+          onPress: () => navigation.navigate('TypesAndCalendars'),
+        }}
       />
     );
   }

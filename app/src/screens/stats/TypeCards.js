@@ -23,7 +23,7 @@ export function TypeCards({ eventTypes }) {
       ))}
       {nextPageSize > 0 && (
         <Button mode="text" icon="chevron-down" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}>
-          {t('stats.habits.showMore', { count: nextPageSize })}
+          {t('common.showMore', { count: nextPageSize })}
         </Button>
       )}
     </>

@@ -12,12 +12,12 @@ import { useMemo } from 'react';
 import { Button } from '../../components/Button.js';
 import { ListRow } from '../../components/ListRow.js';
 import { RowGroup } from '../../components/Section.js';
+import { TypeTile } from '../../components/TypeTile.js';
 import { useRecord, useRecords } from '../../contexts/StoreContext.js';
 import { useTimeFormat } from '../../hooks/useTimeFormat.js';
 import { joinDetails } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { formatPeriodLog, formatPoopLog } from './formatLogs.js';
-import { TypeIconTile } from './TypeIconTile.js';
 import { useEnabledLogs } from './useEnabledLogs.js';
 import { usePeriodMarks } from './usePeriodMarks.js';
 
@@ -69,7 +69,7 @@ function PeriodRow({ eventType, date }) {
   const isPredicted =
     usePeriodMarks({ startDate: date, endDate: addDaysToDate(date, 1) }).get(date) === 'predicted';
   const rowProps = {
-    left: <TypeIconTile eventType={eventType} />,
+    left: <TypeTile eventType={eventType} />,
     title: joinDetails([eventType.name, dayNumber && t('tracking.period.dayNumber', { dayNumber })]),
   };
 
@@ -96,7 +96,7 @@ function PoopRow({ eventType, date, log, children }) {
 
   return (
     <ListRow
-      left={<TypeIconTile eventType={eventType} />}
+      left={<TypeTile eventType={eventType} />}
       title={eventType.name}
       subtitle={
         log

@@ -10,13 +10,22 @@ import { t } from '../../i18n/index.js';
 
 /**
  * The frame of a health log's `form`. `onSave(values)` resolves to whether the log was stored.
- * `storedLogKey` is `{ collection, id }` when an existing log is edited.
+ * `storedLogKey` is `{ collection, id }` when an existing log is edited. `renderTypeChips(isDirty)` is
+ * rendered first. `hasHiddenInput` is true when closing would also discard text typed for an event.
  */
-export function LogEditorScreen({ title, form, storedLogKey, typeSelector, onSave, children }) {
+export function LogEditorScreen({
+  title,
+  form,
+  storedLogKey,
+  renderTypeChips,
+  hasHiddenInput = false,
+  onSave,
+  children,
+}) {
   const commit = useCommit();
   const { showDialog } = useFeedback();
   const { isDirty } = useFormState({ control: form.control });
-  const { isFinishing, finishEditing } = useEditorCompletion(isDirty);
+  const { isFinishing, finishEditing } = useEditorCompletion(isDirty || hasHiddenInput);
 
   async function deleteLog() {
     const isConfirmed = await showDialog({
@@ -36,7 +45,7 @@ export function LogEditorScreen({ title, form, storedLogKey, typeSelector, onSav
       isSaveDisabled={isFinishing}
       onSave={form.handleSubmit((values) => finishEditing(() => onSave(values)))}
     >
-      {typeSelector?.(isDirty)}
+      {renderTypeChips?.(isDirty)}
       {children}
       {storedLogKey && (
         <Button

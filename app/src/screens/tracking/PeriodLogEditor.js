@@ -23,8 +23,8 @@ function getFormValues({ date, flow = null, moods = [], symptoms = [], symptomsO
   return { date, flow, moods, symptoms, symptomsOnly, note: note ?? '' };
 }
 
-/** Edits the log of `date`, or creates it. `typeSelector(isDirty)` is rendered first. */
-export function PeriodLogEditor({ date, typeSelector }) {
+/** Edits the log of `date`, or creates it. `screenProps` go to `LogEditorScreen`. */
+export function PeriodLogEditor({ date, ...screenProps }) {
   const navigation = useNavigation();
   const store = useStore();
   const { saveLog } = usePeriodLogActions();
@@ -47,7 +47,7 @@ export function PeriodLogEditor({ date, typeSelector }) {
     <LogEditorScreen
       form={form}
       storedLogKey={storedLog && { collection: 'periodLogs', id: storedLog.id }}
-      typeSelector={typeSelector}
+      {...screenProps}
       onSave={(values) => saveLog(values, storedLog)}
     >
       <RowGroup>

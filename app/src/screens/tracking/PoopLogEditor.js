@@ -26,8 +26,8 @@ function getFormValues(log) {
   return { date: getPoopLogDate(log), time: getPoopLogTime(log), bristol: log.bristol, note: log.note ?? '' };
 }
 
-/** Edits the log `poopLogId`, or creates one on `date`. `typeSelector(isDirty)` is rendered first. */
-export function PoopLogEditor({ date, poopLogId, typeSelector }) {
+/** Edits the log `poopLogId`, or creates one on `date`. `screenProps` go to `LogEditorScreen`. */
+export function PoopLogEditor({ date, poopLogId, ...screenProps }) {
   const store = useStore();
   const commit = useCommit();
   const { timeZone } = useClock();
@@ -53,7 +53,7 @@ export function PoopLogEditor({ date, poopLogId, typeSelector }) {
     <LogEditorScreen
       form={form}
       storedLogKey={storedLog && { collection: 'poopLogs', id: storedLog.id }}
-      typeSelector={typeSelector}
+      {...screenProps}
       onSave={saveLog}
     >
       <RowGroup>
