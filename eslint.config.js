@@ -34,12 +34,10 @@ const DEVICE_MODULES = [
   'expo-web-browser',
 ].map((name) => ({ name, message: 'Import device-only modules in app/src/adapters.' }));
 
-const LARGE_PACKAGE_ROOTS = [
-  'date-fns',
-  'date-fns/locale',
-  '@expo/vector-icons',
-  '@expo-google-fonts/inter',
-].map((name) => ({ name, message: 'Import the subpath; the package root enlarges the bundle.' }));
+const LARGE_PACKAGE_ROOTS = ['date-fns', 'date-fns/locale', '@expo/vector-icons'].map((name) => ({
+  name,
+  message: 'Import the subpath; the package root enlarges the bundle.',
+}));
 
 const REACT_MODULES = ['react', 'react-native'].map((name) => ({
   name,

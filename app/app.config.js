@@ -1,8 +1,9 @@
+import { BLOCKED_PERMISSIONS } from './plugins/blockedPermissions.js';
 import { DARK_COLORS, LIGHT_COLORS } from './src/constants/tokens.js';
 
 const APPLICATION_ID = 'app.daymoon';
 
-export default {
+const CONFIG = {
   name: 'Daymoon',
   slug: 'daymoon',
   version: '1.0.0',
@@ -26,15 +27,10 @@ export default {
       monochromeImage: './assets/adaptive-icon-monochrome.png',
     },
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.USE_EXACT_ALARM'],
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.USE_BIOMETRIC',
-      'android.permission.USE_FINGERPRINT',
-    ],
+    blockedPermissions: BLOCKED_PERMISSIONS,
   },
   plugins: [
+    './plugins/withoutPushEntitlement.js',
     './plugins/withStorageCapacity.js',
     'expo-background-task',
     'expo-font',
@@ -53,3 +49,12 @@ export default {
     'expo-web-browser',
   ],
 };
+
+export default function getConfig() {
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+// Both platforms block cleartext requests in a release build.
+if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
+  throw new Error(`EXPO_PUBLIC_API_URL must be an https:// URL in a release build; received ${apiUrl}`);
+}
+return CONFIG;
+}

@@ -10,7 +10,10 @@ import { TEST_LOGINS, TEST_PASSWORD } from './seed/testLogins.js';
 import { ensureDatabase, getDatabaseUrl } from './server/database.js';
 import { startDevServer } from './server/startDevServer.js';
 
-const { PORT = '3000', EXPO_PORT = '8081', PREVIEW_PORT = '8082', APP_REDIRECT_URL } = process.env;
+const PORT = process.env.PORT ?? '3000';
+const EXPO_PORT = process.env.EXPO_PORT ?? '8081';
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082';
+
 const lanHost = process.env.LAN_HOST ?? (await lanNetwork()).address;
 const localApiUrl = `http://127.0.0.1:${PORT}`;
 const previewUrl = `http://localhost:${PREVIEW_PORT}`;
@@ -24,7 +27,7 @@ async function startApi() {
     host: '0.0.0.0',
     port: Number(PORT),
     publicHost: lanHost,
-    appRedirectUrl: APP_REDIRECT_URL ?? `${previewUrl}/`,
+    appRedirectUrl: process.env.APP_REDIRECT_URL ?? `${previewUrl}/`,
   });
 }
 
