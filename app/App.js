@@ -15,18 +15,15 @@ import { ThemeProvider } from './src/contexts/ThemeProvider.js';
 import { useAppFonts } from './src/hooks/useAppFonts.js';
 import { useAutomaticSync } from './src/hooks/useAutomaticSync.js';
 import { RootNavigator } from './src/navigation/RootNavigator.js';
+import { CrashScreen } from './src/screens/settings/CrashScreen.js';
 import { getServices } from './src/services/getServices.js';
-
-function CrashFallback({ resetErrorBoundary }) {
-  return <FatalError reason="crashed" onRetry={resetErrorBoundary} />;
-}
 
 function LoadedApp() {
   useAutomaticSync();
 
   return (
     <ThemeProvider themeSetting={useSettings().theme}>
-      <ErrorBoundary FallbackComponent={CrashFallback}>
+      <ErrorBoundary FallbackComponent={CrashScreen}>
         <ClockProvider>
           <SharingProvider>
             <FeedbackProvider>

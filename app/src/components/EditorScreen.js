@@ -4,10 +4,10 @@ import { Screen } from './Screen.js';
 import { ScreenHeader } from './ScreenHeader.js';
 
 /** A `Screen` with Close and Save in its header. */
-export function EditorScreen({ title, isSaveDisabled, onSave, children }) {
+export function EditorScreen({ title, isSaving, isSaveDisabled, onSave, children }) {
   const header = (
     <ScreenHeader title={title} exit="close">
-      <Button disabled={isSaveDisabled} onPress={onSave}>
+      <Button loading={isSaving} disabled={isSaveDisabled} onPress={onSave}>
         {t('common.save')}
       </Button>
     </ScreenHeader>

@@ -3,7 +3,7 @@ import { EmptyState } from './EmptyState.js';
 import { Screen } from './Screen.js';
 
 /** Replaces the whole app. `reason` is `loadFailed` or `crashed`. */
-export function FatalError({ reason, onRetry }) {
+export function FatalError({ reason, onRetry, children }) {
   return (
     <Screen>
       <EmptyState
@@ -12,6 +12,7 @@ export function FatalError({ reason, onRetry }) {
         message={t(`common.${reason}.message`)}
         action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
       />
+      {children}
     </Screen>
   );
 }

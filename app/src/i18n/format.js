@@ -31,6 +31,11 @@ export function formatDuration(totalMinutes) {
   return t(hours === 0 ? 'common.duration.minutes' : 'common.duration.hoursAndMinutes', { hours, minutes });
 }
 
+/** Returns "1,240". */
+export function formatCount(count) {
+  return count.toLocaleString('en');
+}
+
 /** Returns "a, b and c". */
 export function formatList(items) {
   if (items.length <= 1) return items.join('');

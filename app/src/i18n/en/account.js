@@ -4,7 +4,7 @@ export const account = {
   modes: { signIn: 'Sign in', register: 'Create account', recover: 'Set new password' },
   fields: {
     name: 'Name',
-    nameHint: 'Friends see this when you share a calendar.',
+    nameHint: 'Friends see this name.',
     nameInvalid: 'Enter a name of up to %{max} characters.',
     email: 'E-mail',
     emailInvalid: 'Enter an address like name@example.com.',
@@ -54,10 +54,16 @@ export const account = {
     leaveMessage: 'You can sign in with your password later, but this code will not be shown again.',
     leave: 'Leave',
   },
+  accountSwitch: {
+    title: 'Switch account?',
+    message: 'What is on this phone for %{email} will be hidden until that account signs in again.',
+    warning: 'If that account is deleted or you cannot get back in, export its notes and health logs now.',
+    confirm: 'Switch account',
+  },
   signedOutData: {
     title: 'Bring your entries?',
     message: 'Add what is on this phone to %{email}.',
-    sharedTitle: 'Friends will see the added events',
+    sharedTitle: 'Friends see events added to a shared calendar',
     footnote:
       'Notes and health logs stay on this phone either way. Entries that you keep separate come back when you sign out.',
     add: 'Add to my account',
@@ -67,7 +73,7 @@ export const account = {
     title: 'Sync',
     synced: 'All changes synced',
     syncing: 'Syncing…',
-    progress: '%{completedCount} of %{totalCount}',
+    progress: '%{completed} of %{total}',
     pending: { one: '1 change waiting', other: '%{count} changes waiting' },
     rejected: { one: '1 change could not be synced', other: '%{count} changes could not be synced' },
     offline: 'Offline',
@@ -82,7 +88,6 @@ export const account = {
   rejected: {
     title: 'Not synced',
     deleted: 'Deleted',
-    more: 'And %{count} more',
     footnote: 'These are safe on this phone, and everything else keeps syncing. Change one to send it again.',
     collections: {
       settings: 'Settings',
@@ -120,7 +125,8 @@ export const account = {
     erase: 'Sign out and erase',
     eraseTitle: 'Erase from this phone?',
     eraseMessage:
-      'Notes, health logs and changes that have not synced exist only on this phone. They will be gone for good unless you export them first.',
+      'Notes, health logs and changes that have not synced exist only on this phone. Without an export, they are gone for good.',
+    exportFirst: 'Export first',
     confirmErase: 'Erase',
     success: 'Signed out',
   },
@@ -132,6 +138,7 @@ export const account = {
     appleNotice:
       'Afterwards, remove Daymoon from your Apple Account: at account.apple.com, open Sign-In and Security, then Sign in with Apple.',
     exportTitle: 'Take a copy first',
+    otherPhones: 'Notes and health logs made on another phone are only there. Export on that phone too.',
     dataTitle: 'The data on this phone',
     keep: {
       title: 'Keep it',

@@ -21,6 +21,7 @@ export const settings = {
     title: 'Export',
     never: 'No backup exported yet',
     lastDate: 'Last export %{date}',
+    afterCrash: 'Export a backup',
     withoutServer: 'The file has everything on this phone. Your account could not be reached.',
     failed: 'Could not export. Free up some space on your phone and try again.',
   },
@@ -51,22 +52,26 @@ export const settings = {
     contents: 'In the backup of %{date}',
     summary: 'Restoring %{effects}.',
     effects: {
-      addedCount: { one: 'adds 1 item', other: 'adds %{count} items' },
-      updatedCount: { one: 'updates 1 item', other: 'updates %{count} items' },
+      addedCount: { one: 'adds 1 item', other: 'adds %{countText} items' },
+      updatedCount: { one: 'updates 1 item', other: 'updates %{countText} items' },
       deletedCount: {
         one: 'removes 1 item that you had deleted',
-        other: 'removes %{count} items that you had deleted',
+        other: 'removes %{countText} items that you had deleted',
       },
     },
     upToDate: {
       title: 'Nothing to restore',
       message: 'This backup holds nothing newer than your phone does.',
     },
+    invalidRecords: {
+      one: '1 item in this file cannot be read and is left out.',
+      other: '%{count} items in this file cannot be read and are left out.',
+    },
     sharedTitle: 'Friends will see these changes',
     sharesUnknown:
       'Could not check which calendars you share. Friends will see what you restore into a shared calendar.',
     footnote:
-      'Whatever you changed after this backup keeps its newer version, and events that you deleted since stay deleted.',
+      'Whatever you changed after this backup keeps its newer version. Events that you deleted since stay deleted, but notes and health logs come back.',
     submit: 'Restore this backup',
     success: 'Backup restored',
     errors: {
@@ -88,7 +93,7 @@ export const settings = {
       },
       invalid_content: {
         title: 'This backup is damaged',
-        message: 'Some of its entries cannot be read. Try another copy. Nothing was changed.',
+        message: 'Its contents cannot be read. Try another copy. Nothing was changed.',
       },
       unreadable: {
         title: 'Could not open the file',

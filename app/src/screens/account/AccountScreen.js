@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
+import { ActivityIndicator, Text, useTheme } from 'react-native-paper';
 
 import { Avatar } from '../../components/Avatar.js';
 import { ListRow } from '../../components/ListRow.js';
@@ -16,7 +16,7 @@ import { useSignOut } from './useSignOut.js';
 export function AccountScreen({ navigation }) {
   const { colors } = useTheme();
   const { user, api } = useSession();
-  const confirmSignOut = useSignOut();
+  const { isExporting, confirmSignOut } = useSignOut();
 
   return (
     <Screen header={<ScreenHeader title={t('account.title')} exit="back" />}>
@@ -47,7 +47,13 @@ export function AccountScreen({ navigation }) {
         </RowGroup>
       )}
       <RowGroup>
-        <ListRow icon="logout" title={t('account.signOut.open')} accessory={null} onPress={confirmSignOut} />
+        <ListRow
+          icon="logout"
+          title={t('account.signOut.open')}
+          accessory={isExporting && <ActivityIndicator size={20} aria-label={t('common.loading')} />}
+          disabled={isExporting}
+          onPress={confirmSignOut}
+        />
         {api && (
           <ListRow
             icon="delete-outline"

@@ -1,9 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button.js';
 import { Notice } from '../../components/Notice.js';
+import { SPACING } from '../../constants/tokens.js';
 import { useServices, useSession } from '../../contexts/ServicesContext.js';
 import { t } from '../../i18n/index.js';
 import { requestPasswordSignIn } from '../../services/session/accountRequests.js';
@@ -31,9 +33,13 @@ export function CredentialsForm({ mode, flow }) {
       password: '',
     },
   });
-  const { control, clearErrors, formState } = form;
+  const { control, clearErrors, resetField, formState } = form;
 
-  useEffect(() => clearErrors(), [mode, clearErrors]);
+  useEffect(() => {
+    clearErrors();
+    // A mistyped password from a failed sign-in must not become the new one.
+    resetField('password');
+  }, [mode, clearErrors, resetField]);
 
   const submitForm = form.handleSubmit((fields) =>
     flow
@@ -58,9 +64,16 @@ export function CredentialsForm({ mode, flow }) {
       {mode === 'recover' && <RecoveryCodeField control={control} {...getNextFieldProps(form, 'password')} />}
       {mode === 'signIn' ? <PasswordField {...passwordProps} /> : <NewPasswordField {...passwordProps} />}
       {formState.errors.root && <Notice severity="error" message={formState.errors.root.message} />}
-      <Button loading={formState.isSubmitting} disabled={flow.isBusy} onPress={submitForm}>
+      <Button
+        loading={formState.isSubmitting}
+        disabled={flow.isBusy}
+        onPress={submitForm}
+        style={styles.button}
+      >
         {t(`account.modes.${mode}`)}
       </Button>
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { marginTop: SPACING.sm } });

@@ -18,6 +18,16 @@ const RECOVERY_HEADING = {
   title: t('account.recover.title'),
   message: t('account.recover.message'),
 };
+const EXPIRED_HEADING = {
+  icon: 'account-lock',
+  title: t('account.signIn.expiredTitle'),
+  message: t('account.signIn.expiredMessage'),
+};
+
+function getHeading({ isRecovering, user }) {
+  if (isRecovering) return RECOVERY_HEADING;
+  return user ? EXPIRED_HEADING : DEFAULT_HEADING;
+}
 
 export function CredentialsStep({ flow }) {
   const { user, isFirstLaunch } = useSession();
@@ -27,16 +37,17 @@ export function CredentialsStep({ flow }) {
 
   return (
     <StepScreen
-      header={!isFirstLaunch && <ScreenHeader exit="close" />}
-      {...(isRecovering ? RECOVERY_HEADING : DEFAULT_HEADING)}
+      header={!isFirstLaunch && <ScreenHeader exit={flow.isBusy ? undefined : 'close'} />}
+      footer={
+        isFirstLaunch &&
+        !isRecovering && (
+          <Button mode="text" disabled={flow.isBusy} onPress={flow.continueWithoutAccount}>
+            {t('account.signIn.continueWithoutAccount')}
+          </Button>
+        )
+      }
+      {...getHeading({ isRecovering, user })}
     >
-      {user && !isRecovering && (
-        <Notice
-          severity="info"
-          title={t('account.signIn.expiredTitle')}
-          message={t('account.signIn.expiredMessage')}
-        />
-      )}
       {!isOnline && <Notice icon="cloud-off-outline" message={t('account.signIn.offline')} />}
       {!isRecovering && <SegmentedControl options={MODE_OPTIONS} value={mode} onChange={setMode} />}
       <CredentialsForm mode={mode} flow={flow} />
@@ -51,11 +62,6 @@ export function CredentialsStep({ flow }) {
         </Button>
       ) : (
         <SocialSignIn flow={flow} isOnline={isOnline} />
-      )}
-      {isFirstLaunch && !isRecovering && (
-        <Button mode="text" disabled={flow.isBusy} onPress={flow.continueWithoutAccount}>
-          {t('account.signIn.continueWithoutAccount')}
-        </Button>
       )}
     </StepScreen>
   );

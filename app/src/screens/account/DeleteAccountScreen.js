@@ -1,11 +1,14 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button.js';
+import { Footnote } from '../../components/Footnote.js';
 import { Notice } from '../../components/Notice.js';
 import { OptionRow } from '../../components/OptionRow.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { RowGroup } from '../../components/Section.js';
+import { SPACING } from '../../constants/tokens.js';
 import { useFeedback } from '../../contexts/FeedbackContext.js';
 import { useServices, useSession } from '../../contexts/ServicesContext.js';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask.js';
@@ -42,30 +45,16 @@ export function DeleteAccountScreen({ navigation }) {
   }
 
   return (
-    <Screen
-      header={<ScreenHeader title={t('account.deletion.title')} exit="back" />}
-      footer={
-        <Button
-          isDestructive
-          loading={isRunning}
-          disabled={isRunning}
-          onPress={api ? confirmDeletion : () => navigation.navigate('SignIn')}
-        >
-          {t('account.deletion.submit')}
-        </Button>
-      }
-    >
+    <Screen header={<ScreenHeader title={t('account.deletion.title')} exit="back" />}>
       <Notice
         severity="error"
         title={t('account.deletion.warningTitle')}
         message={t('account.deletion.warning')}
       />
-      {user.providerId === 'apple' && (
-        <Notice severity="info" icon="apple" message={t('account.deletion.appleNotice')} />
-      )}
       <RowGroup title={t('account.deletion.exportTitle')}>
         <ExportRow />
       </RowGroup>
+      <Footnote icon="cellphone">{t('account.deletion.otherPhones')}</Footnote>
       <RowGroup title={t('account.deletion.dataTitle')}>
         {DATA_CHOICES.map((choice) => (
           <OptionRow
@@ -77,6 +66,18 @@ export function DeleteAccountScreen({ navigation }) {
           />
         ))}
       </RowGroup>
+      <Button
+        isDestructive
+        loading={isRunning}
+        disabled={isRunning}
+        onPress={api ? confirmDeletion : () => navigation.navigate('SignIn')}
+        style={styles.button}
+      >
+        {t('account.deletion.submit')}
+      </Button>
+      {user.providerId === 'apple' && <Footnote icon="apple">{t('account.deletion.appleNotice')}</Footnote>}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ button: { marginTop: SPACING.md } });

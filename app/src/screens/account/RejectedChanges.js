@@ -1,14 +1,12 @@
 import { getFirstOccurrence } from '@daymoon/domain';
 import { useNavigation } from '@react-navigation/native';
 
+import { ExpandableRows } from '../../components/ExpandableRows.js';
+import { Footnote } from '../../components/Footnote.js';
 import { ListRow } from '../../components/ListRow.js';
-import { RowGroup } from '../../components/Section.js';
 import { useClock } from '../../contexts/ClockContext.js';
 import { formatShortDate, joinDetails } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
-import { Footnote } from '../settings/Footnote.js';
-
-const MAX_VISIBLE_ENTRIES = 5;
 
 const EDITORS_BY_COLLECTION = {
   calendars: { routeName: 'CalendarEditor', idParam: 'calendarId' },
@@ -40,16 +38,17 @@ function RejectedChangeRow({ entry: { collection, record, rejection } }) {
 
 /** `entries` is the result of `listRejectedEntries`. */
 export function RejectedChanges({ entries }) {
-  const hiddenCount = entries.length - MAX_VISIBLE_ENTRIES;
   return (
     <>
-      <RowGroup title={t('account.rejected.title')}>
-        {entries.slice(0, MAX_VISIBLE_ENTRIES).map((entry) => (
+      <ExpandableRows
+        title={t('account.rejected.title')}
+        items={entries}
+        initialCount={3}
+        renderItem={(entry) => (
           <RejectedChangeRow key={`${entry.collection}/${entry.record.id}`} entry={entry} />
-        ))}
-        {hiddenCount > 0 && <ListRow title={t('account.rejected.more', { count: hiddenCount })} />}
-      </RowGroup>
-      <Footnote>{t('account.rejected.footnote')}</Footnote>
+        )}
+      />
+      <Footnote icon="information-outline">{t('account.rejected.footnote')}</Footnote>
     </>
   );
 }

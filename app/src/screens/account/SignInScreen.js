@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useFeedback } from '../../contexts/FeedbackContext.js';
 import { useSession } from '../../contexts/ServicesContext.js';
 import { t } from '../../i18n/index.js';
+import { AccountSwitchStep } from './AccountSwitchStep.js';
 import { CredentialsStep } from './CredentialsStep.js';
 import { RecoveryCodeStep } from './RecoveryCodeStep.js';
 import { SignedOutDataStep } from './SignedOutDataStep.js';
@@ -12,6 +13,7 @@ import { useSignInFlow } from './useSignInFlow.js';
 const COMPONENTS_BY_STEP_NAME = {
   credentials: CredentialsStep,
   recoveryCode: RecoveryCodeStep,
+  accountSwitch: AccountSwitchStep,
   signedOutData: SignedOutDataStep,
 };
 
@@ -21,7 +23,9 @@ export function SignInScreen({ navigation }) {
   const flow = useSignInFlow();
   const Step = COMPONENTS_BY_STEP_NAME[flow.step.name];
 
-  usePreventRemove(flow.step.name === 'recoveryCode' && !api, async ({ data }) => {
+  usePreventRemove((flow.isBusy || flow.step.name === 'recoveryCode') && !api, async ({ data }) => {
+    // A response that arrives after the screen closes would lose its recovery code.
+    if (flow.isBusy) return;
     const shouldLeave = await showDialog({
       title: t('account.recoveryCode.leaveTitle'),
       message: t('account.recoveryCode.leaveMessage'),

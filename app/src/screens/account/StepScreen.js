@@ -11,7 +11,7 @@ export function StepScreen({ header, footer, icon, title, message, children }) {
   const { colors } = useTheme();
 
   return (
-    <Screen header={header} footer={footer} contentStyle={styles.content}>
+    <Screen header={header} footer={footer}>
       <View style={styles.spacer} />
       <View style={styles.heading}>
         {icon ? (
@@ -34,7 +34,6 @@ export function StepScreen({ header, footer, icon, title, message, children }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.xl },
   // Takes free space only, so a small screen has no gap above the heading.
   spacer: { flexGrow: 1, maxHeight: 56 },
   heading: { alignItems: 'center', gap: SPACING.xs, marginBottom: SPACING.md },

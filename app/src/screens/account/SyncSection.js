@@ -13,7 +13,7 @@ import { useClock } from '../../contexts/ClockContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask.js';
 import { useTimeFormat } from '../../hooks/useTimeFormat.js';
-import { formatShortDate, joinDetails } from '../../i18n/format.js';
+import { formatShortDate } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { RejectedChanges } from './RejectedChanges.js';
 import { SyncProgressBar } from './SyncProgressBar.js';
@@ -57,7 +57,7 @@ export function SyncSection() {
           <ListRow
             left={<IconTile icon={icon} color={colors[colorRole]} />}
             title={title}
-            subtitle={joinDetails([detail, lastSyncText])}
+            subtitle={[detail, lastSyncText].filter(Boolean).join('\n')}
           />
           <SyncProgressBar progress={syncState.progress} />
           {kind === 'unauthorized' ? (

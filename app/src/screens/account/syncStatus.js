@@ -1,3 +1,4 @@
+import { formatCount } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { ApiError } from '../../services/api/createApiClient.js';
 
@@ -18,6 +19,13 @@ function getStatusKind({ hasToken, isOnline, syncState, pendingCount, rejectedCo
   return pendingCount > 0 ? 'pending' : 'synced';
 }
 
+function formatProgress({ completedCount, totalCount }) {
+  return t('account.sync.progress', {
+    completed: formatCount(completedCount),
+    total: formatCount(totalCount),
+  });
+}
+
 /** Returns `{ kind, title, detail }` for the most urgent fact about sync. `detail` may be `null`. */
 export function getSyncStatus(facts) {
   const { syncState, pendingCount, rejectedCount } = facts;
@@ -27,5 +35,5 @@ export function getSyncStatus(facts) {
   if (kind === 'pending') return { kind, title: pendingText, detail: null };
   const title = t(`account.sync.${kind}`, { count: rejectedCount });
   if (kind !== 'syncing') return { kind, title, detail: pendingText };
-  return { kind, title, detail: syncState.progress && t('account.sync.progress', syncState.progress) };
+  return { kind, title, detail: syncState.progress && formatProgress(syncState.progress) };
 }

@@ -2,6 +2,7 @@ import { useFeedback } from '../../contexts/FeedbackContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { t } from '../../i18n/index.js';
 import { listQueuedEntries, listRejectedEntries } from '../../services/sync/syncState.js';
+import { useBackupExport } from '../settings/useBackupExport.js';
 import { getErrorText } from './errorTexts.js';
 
 function addUnsyncedWarning(message, store) {
@@ -27,24 +28,37 @@ function buildEraseDialog({ store }) {
   return {
     title: t('account.signOut.eraseTitle'),
     message: addUnsyncedWarning(t('account.signOut.eraseMessage'), store),
-    actions: [{ label: t('account.signOut.confirmErase'), value: true, isDestructive: true }],
+    actions: [
+      { label: t('account.signOut.exportFirst'), value: 'export' },
+      { label: t('account.signOut.confirmErase'), value: 'erase', isDestructive: true },
+    ],
   };
 }
 
-/** Returns a function that asks what to do with the account's data on this device, then signs out. */
+/**
+ * Returns `{ isExporting, confirmSignOut }`. `confirmSignOut` asks what to do with the account's data on
+ * this device, then signs out. Choosing the export leaves the user signed in.
+ */
 export function useSignOut() {
   const { session } = useServices();
   const { showDialog, showSnackbar } = useFeedback();
+  const { isExporting, startExport } = useBackupExport();
 
-  return async function confirmSignOut() {
-    const dataAction = await showDialog(buildSignOutDialog(session.getState()));
-    if (!dataAction) return;
-    if (dataAction === 'erase' && !(await showDialog(buildEraseDialog(session.getState())))) return;
+  async function submitSignOut(dataAction) {
     try {
       await session.signOut({ dataAction });
       showSnackbar({ message: t('account.signOut.success') });
     } catch (error) {
       showSnackbar({ message: getErrorText(error) });
     }
-  };
+  }
+
+  async function confirmSignOut() {
+    let choice = await showDialog(buildSignOutDialog(session.getState()));
+    if (choice === 'erase') choice = await showDialog(buildEraseDialog(session.getState()));
+    if (choice === 'export') await startExport();
+    else if (choice) await submitSignOut(choice);
+  }
+
+  return { isExporting, confirmSignOut };
 }

@@ -1,5 +1,6 @@
 import { ListRow } from '../../components/ListRow.js';
 import { RowGroup } from '../../components/Section.js';
+import { formatCount } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 
 const CATEGORIES = [
@@ -25,7 +26,7 @@ export function RecordCounts({ title, recordCounts }) {
           key={name}
           icon={icon}
           title={t(`settings.recordCounts.${name}`)}
-          value={count.toLocaleString('en')}
+          value={formatCount(count)}
         />
       ))}
       {recordCounts.settings + recordCounts.preferences > 0 && (

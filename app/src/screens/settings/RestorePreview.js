@@ -4,6 +4,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useMemo } from 'react';
 
 import { Button } from '../../components/Button.js';
+import { Footnote } from '../../components/Footnote.js';
 import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
 import { useClock } from '../../contexts/ClockContext.js';
@@ -11,18 +12,19 @@ import { useFeedback } from '../../contexts/FeedbackContext.js';
 import { useSession } from '../../contexts/ServicesContext.js';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask.js';
 import { useActiveOutgoingShares, useHasLoadedShares } from '../../hooks/useShares.js';
-import { formatDate, formatList } from '../../i18n/format.js';
+import { formatCount, formatDate, formatList } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { countUserRecords, mergeRecords } from '../../services/backup/mergeRecords.js';
 import { previewRestore } from '../../services/backup/previewRestore.js';
-import { Footnote } from './Footnote.js';
 import { RecordCounts } from './RecordCounts.js';
 import { SharedCalendarsNotice } from './SharedCalendarsNotice.js';
 
 function listEffectTexts(preview) {
   return ['addedCount', 'updatedCount', 'deletedCount']
     .filter((name) => preview[name] > 0)
-    .map((name) => t(`settings.restore.effects.${name}`, { count: preview[name] }));
+    .map((name) =>
+      t(`settings.restore.effects.${name}`, { count: preview[name], countText: formatCount(preview[name]) }),
+    );
 }
 
 function AffectedShares({ calendarIds }) {
@@ -37,7 +39,7 @@ function AffectedShares({ calendarIds }) {
 }
 
 /** Shows what `backup` holds and would change, and merges it on request. */
-export function RestorePreview({ header, backup: { exportedAt, records }, onChooseFile }) {
+export function RestorePreview({ header, backup: { exportedAt, records, invalidCount }, onChooseFile }) {
   const navigation = useNavigation();
   const { store } = useSession();
   const { timeZone } = useClock();
@@ -80,12 +82,13 @@ export function RestorePreview({ header, backup: { exportedAt, records }, onChoo
       ) : (
         <Notice severity="info" icon="check-circle" {...t('settings.restore.upToDate')} />
       )}
+      {invalidCount > 0 && <Notice message={t('settings.restore.invalidRecords', { count: invalidCount })} />}
       <AffectedShares calendarIds={preview.changedCalendarIds} />
       <RecordCounts
         title={t('settings.restore.contents', { date })}
         recordCounts={countUserRecords(records)}
       />
-      <Footnote>{t('settings.restore.footnote')}</Footnote>
+      <Footnote icon="information-outline">{t('settings.restore.footnote')}</Footnote>
       <Button mode="text" disabled={isRunning} onPress={onChooseFile}>
         {t('settings.restore.chooseAnotherFile')}
       </Button>

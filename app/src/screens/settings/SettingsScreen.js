@@ -1,3 +1,4 @@
+import { Footnote } from '../../components/Footnote.js';
 import { ListRow } from '../../components/ListRow.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
@@ -7,7 +8,6 @@ import { AccountCard } from '../account/AccountCard.js';
 import { NotificationSettings } from '../notifications/NotificationSettings.js';
 import { CalendarSettings, ThemeSettings } from './DisplaySettings.js';
 import { ExportRow } from './ExportRow.js';
-import { Footnote } from './Footnote.js';
 import { TrackingSettings } from './TrackingSettings.js';
 
 export function SettingsScreen({ navigation }) {
@@ -33,7 +33,7 @@ export function SettingsScreen({ navigation }) {
           onPress={() => navigation.navigate('ExportShifts')}
         />
       </RowGroup>
-      <Footnote>{t('settings.data.footnote')}</Footnote>
+      <Footnote icon="lock-outline">{t('settings.data.footnote')}</Footnote>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-// Writes and reads the file that docs/backup-format.md describes.
+// Writes and reads the file that docs/privacy-and-data.md describes.
 import { instantSchema, SETTINGS_ID, toIsoString } from '@daymoon/domain';
 import { z } from 'zod';
 
@@ -7,6 +7,7 @@ import { mapCollections, mergeCopies } from './mergeRecords.js';
 
 const FORMAT_NAME = 'daymoon-backup';
 const FORMAT_VERSION = 1;
+const FILE_PREFIX = `{"format":"${FORMAT_NAME}"`;
 
 export const MAX_BACKUP_MEGABYTES = 200;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
@@ -20,19 +21,17 @@ export class BackupError extends Error {
   }
 }
 
-function hasUniqueIds(records) {
-  return new Set(records.map(({ id }) => id)).size === records.length;
-}
-
 const backupSchema = z.object({
   version: z.literal(FORMAT_VERSION),
   exportedAt: instantSchema,
-  records: z.object(
-    mapCollections((collection) =>
-      z.array(SCHEMAS_BY_COLLECTION[collection]).refine(hasUniqueIds, 'must have unique ids'),
-    ),
-  ),
+  records: z.object(mapCollections(() => z.array(z.unknown()))),
 });
+
+function mergeDuplicates(records) {
+  const recordsById = new Map();
+  for (const record of records) recordsById.set(record.id, mergeCopies(recordsById.get(record.id), record));
+  return [...recordsById.values()];
+}
 
 /** Covers the changes that this device has not pulled yet. */
 function addServerRecords(records, serverExport) {
@@ -40,13 +39,9 @@ function addServerRecords(records, serverExport) {
     ...serverExport,
     settings: serverExport.settings && [{ ...serverExport.settings, id: SETTINGS_ID }],
   };
-  return mapCollections((collection) => {
-    const recordsById = new Map(records[collection].map((record) => [record.id, record]));
-    for (const record of serverRecords[collection] ?? []) {
-      recordsById.set(record.id, mergeCopies(recordsById.get(record.id), record));
-    }
-    return [...recordsById.values()];
-  });
+  return mapCollections((collection) =>
+    mergeDuplicates([...records[collection], ...(serverRecords[collection] ?? [])]),
+  );
 }
 
 function omitPushToken({ pushToken, ...settings }) {
@@ -72,12 +67,30 @@ function parseJson(text) {
   try {
     return JSON.parse(text);
   } catch (error) {
-    const isTruncated = text === '' || text.includes(`"${FORMAT_NAME}"`);
+    const isTruncated = FILE_PREFIX.startsWith(text) || text.includes(`"${FORMAT_NAME}"`);
     throw new BackupError(isTruncated ? 'truncated' : 'wrong_format', error.message);
   }
 }
 
-/** Takes the result of `fileGateway.pickFile`. Returns `{ exportedAt, records }` or throws a `BackupError`. */
+/** One invalid record, such as an event in a zone that this device lacks, must not block the others. */
+function parseRecords(items) {
+  const results = mapCollections((collection) =>
+    items[collection].map((item) => SCHEMAS_BY_COLLECTION[collection].safeParse(item)),
+  );
+  return {
+    records: mapCollections((collection) =>
+      mergeDuplicates(results[collection].flatMap(({ data }) => data ?? [])),
+    ),
+    invalidCount: Object.values(results)
+      .flat()
+      .filter(({ success }) => !success).length,
+  };
+}
+
+/**
+ * Takes the result of `fileGateway.pickFile`. Returns `{ exportedAt, records, invalidCount }`, where
+ * `invalidCount` counts the records left out, or throws a `BackupError`.
+ */
 export function parseBackup({ size, bytes }) {
   if (size > MAX_BACKUP_BYTES) {
     throw new BackupError('too_large', `size must be at most ${MAX_BACKUP_BYTES} bytes; received ${size}`);
@@ -97,5 +110,5 @@ export function parseBackup({ size, bytes }) {
     const [{ path, message }] = error.issues;
     throw new BackupError('invalid_content', `${path.join('.')}: ${message}`);
   }
-  return data;
+  return { exportedAt: data.exportedAt, ...parseRecords(data.records) };
 }

@@ -37,16 +37,27 @@ function listChangedRecords(store, collection, incomingRecords) {
   });
 }
 
+/** Returns the records of `collection` after `mergeResult` is written, by id and without tombstones. */
+function getRemainingRecords(store, mergeResult, collection) {
+  const recordsById = new Map(store.getSnapshot(collection).getRecordsById());
+  for (const record of mergeResult[collection]) {
+    if (record.deleted) recordsById.delete(record.id);
+    else recordsById.set(record.id, record);
+  }
+  return recordsById;
+}
+
 /** Returns the records that merging `records` would write to `store`, by collection. */
 export function getMergeResult(store, records) {
   const result = mapCollections((collection) => listChangedRecords(store, collection, records[collection]));
 
-  const eventsById = new Map(store.getSnapshot('events').getRecordsById());
-  for (const event of result.events) {
-    if (event.deleted) eventsById.delete(event.id);
-    else eventsById.set(event.id, event);
-  }
-  const usedCalendarIds = new Set(Array.from(eventsById.values(), ({ calendarId }) => calendarId));
+  const eventsById = getRemainingRecords(store, result, 'events');
+  const calendarContents = [
+    ...eventsById.values(),
+    ...getRemainingRecords(store, result, 'shiftTemplates').values(),
+    ...getRemainingRecords(store, result, 'rotations').values(),
+  ];
+  const usedCalendarIds = new Set(calendarContents.map(({ calendarId }) => calendarId));
 
   return {
     ...result,

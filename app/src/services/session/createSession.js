@@ -1,13 +1,12 @@
 import { Mutex } from 'async-mutex';
 
 import { createApiClient } from '../api/createApiClient.js';
-import { countUserRecords, mergeRecords, readRecords } from '../backup/mergeRecords.js';
+import { mergeRecords, readRecords } from '../backup/mergeRecords.js';
 import { createObservable } from '../createObservable.js';
-import { isActiveShare, listOutgoingShares } from '../sharing/shareSelectors.js';
 import { SIGNED_OUT_NAMESPACE } from '../store/openStore.js';
 import { resetSyncState } from '../sync/syncState.js';
 import { createStoreRegistry } from './createStoreRegistry.js';
-import { prepareSignedOutRecords } from './signedOutRecords.js';
+import { copySignedOutData, summarizeSignedOutData } from './signedOutData.js';
 
 // Holds `{ user, namespaceToErase? }`. Writing it commits a change of account: records are copied
 // before that write and erased after it, so an interruption loses none.
@@ -28,20 +27,26 @@ export function createSession({ keyValueStorage: storage, tokenStorage, fetch, a
   });
   const mutex = new Mutex();
   let loadPromise = null;
+  let savedSession = { user: null };
 
-  function saveSession(savedSession) {
-    return storage.setItem(SESSION_KEY, JSON.stringify(savedSession));
+  async function saveSession(session) {
+    await storage.setItem(SESSION_KEY, JSON.stringify(session));
+    savedSession = session;
+  }
+
+  async function completePendingErase() {
+    const { user, namespaceToErase } = savedSession;
+    if (!namespaceToErase) return;
+    await eraseStore(namespaceToErase);
+    await saveSession({ user });
   }
 
   /** Removes what a committed change of account left behind. */
-  async function cleanUpSession({ user, namespaceToErase }) {
+  async function cleanUpSession() {
     try {
-      if (namespaceToErase) {
-        await eraseStore(namespaceToErase);
-        await saveSession({ user });
-      }
+      await completePendingErase();
       // This also removes a token that the iOS keychain kept across a reinstall.
-      if (!user) await tokenStorage.deleteToken();
+      if (!savedSession.user) await tokenStorage.deleteToken();
     } catch {
       // The change of account has succeeded, and the next launch repeats the cleanup.
     }
@@ -77,8 +82,9 @@ export function createSession({ keyValueStorage: storage, tokenStorage, fetch, a
 
   async function readSession() {
     const json = await storage.getItem(SESSION_KEY);
-    const { user, namespaceToErase } = json === null ? { user: null } : JSON.parse(json);
-    await cleanUpSession({ user, namespaceToErase });
+    savedSession = json === null ? { user: null } : JSON.parse(json);
+    await cleanUpSession();
+    const { user } = savedSession;
     const store = await getStore(user?.id ?? SIGNED_OUT_NAMESPACE);
     return { user, store, api: user && (await restoreApi()), isFirstLaunch: json === null };
   }
@@ -100,39 +106,40 @@ export function createSession({ keyValueStorage: storage, tokenStorage, fetch, a
     updateState({ isFirstLaunch: false });
   }
 
-  /**
-   * Takes a sign-in response. Resolves to `{ recordCounts, shares }`: the data entered without an
-   * account, and the account's shares that would expose it. Resolves to `null` if there is nothing to ask.
-   */
-  async function findSignedOutData({ token, user, isNewAccount }) {
+  /** Takes a sign-in response. Resolves to the result of `summarizeSignedOutData`. */
+  async function findSignedOutData({ token, user }) {
+    // Renewing the current account's token does not repeat the question.
     if (user.id === getState().user?.id) return null;
-    const store = await getStore(SIGNED_OUT_NAMESPACE);
-    const recordCounts = countUserRecords(readRecords(store));
-    if (Object.values(recordCounts).every((count) => count === 0)) return null;
-    if (isNewAccount) return { recordCounts, shares: [] };
-
-    const calendarIds = new Set(store.getRecords('events').map(({ calendarId }) => calendarId));
-    const isAffected = (share) => isActiveShare(share) && calendarIds.has(share.calendarId);
-    const { shares } = await createApiClient({ fetch, apiUrl, token }).request('GET', '/sync');
-    return { recordCounts, shares: listOutgoingShares(shares, user.id).filter(isAffected) };
+    return summarizeSignedOutData({
+      signedOutStore: await getStore(SIGNED_OUT_NAMESPACE),
+      api: createApiClient({ fetch, apiUrl, token }),
+      userId: user.id,
+    });
   }
 
-  /** Takes a sign-in response. `shouldAddSignedOutData` moves the signed-out records into the account. */
-  async function signIn({ token, user, isNewAccount }, { shouldAddSignedOutData = false } = {}) {
+  /**
+   * Takes a sign-in response. `shouldAddSignedOutData` moves the signed-out records into the account,
+   * after a pull that reports to `onProgress`.
+   */
+  async function signIn({ token, user }, { shouldAddSignedOutData = false, onProgress } = {}) {
     const store = await getStore(user.id);
     await resetSyncState(store);
-    if (shouldAddSignedOutData) {
-      const records = readRecords(await getStore(SIGNED_OUT_NAMESPACE));
-      await mergeRecords(store, prepareSignedOutRecords(records, { isNewAccount }));
-    }
     // In this order, an interruption cannot pair one account's token with another account's store.
     const previousUser = getState().user;
     if (previousUser && previousUser.id !== user.id) await saveSession({ user: null });
     await tokenStorage.setToken(token);
-    const savedSession = { user, namespaceToErase: shouldAddSignedOutData ? SIGNED_OUT_NAMESPACE : null };
-    await saveSession(savedSession);
+    if (shouldAddSignedOutData) {
+      await copySignedOutData({
+        signedOutStore: await getStore(SIGNED_OUT_NAMESPACE),
+        accountStore: store,
+        api: createApiClient({ fetch, apiUrl, token }),
+        userId: user.id,
+        onProgress,
+      });
+    }
+    await saveSession({ user, namespaceToErase: shouldAddSignedOutData ? SIGNED_OUT_NAMESPACE : null });
     updateState({ user, store, api: createAuthenticatedApi(token), isFirstLaunch: false });
-    await cleanUpSession(savedSession);
+    await cleanUpSession();
   }
 
   async function updateUser(fields) {
@@ -151,16 +158,20 @@ export function createSession({ keyValueStorage: storage, tokenStorage, fetch, a
     if (!user) return;
     const store = await getStore(SIGNED_OUT_NAMESPACE);
     if (dataAction === 'detach') await mergeRecords(store, readRecords(accountStore));
-    const savedSession = { user: null, namespaceToErase: dataAction === 'hide' ? null : user.id };
-    await saveSession(savedSession);
+    await saveSession({ user: null, namespaceToErase: dataAction === 'hide' ? null : user.id });
     updateState({ user: null, store, api: null });
     // Signing out must work offline. A token that the server does not revoke here expires unused.
     api?.request('POST', '/auth/logout').catch(() => {});
-    await cleanUpSession(savedSession);
+    await cleanUpSession();
   }
 
+  /** A pending erase goes first: `operation` could otherwise read its records or overwrite its marker. */
   function serializeCalls(operation) {
-    return (...args) => mutex.runExclusive(() => operation(...args));
+    return (...args) =>
+      mutex.runExclusive(async () => {
+        await completePendingErase();
+        return operation(...args);
+      });
   }
 
   return {
