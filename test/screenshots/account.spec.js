@@ -1,5 +1,3 @@
-import { expect } from '@playwright/test';
-
 import {
   createUniqueEmail,
   getControl,
@@ -8,26 +6,29 @@ import {
   test,
 } from '../browser/fixtures.js';
 import { PASSWORD } from '../support/accounts.js';
-import { buildBackupText, buildPrivateRecords } from '../support/backups.js';
-import { buildEvent, buildShift } from '../support/records.js';
+import { buildPrivateRecords } from '../support/backups.js';
+import { buildEvent, buildShift, buildSyncPage } from '../support/records.js';
 import { createAcceptedShares } from '../support/shares.js';
-import { captureScreen } from './captureScreen.js';
+import { captureScreen, captureScrolledScreen } from './captureScreen.js';
 
+const LONG_NAME = 'Alexandria-Konstantina Featherstonehaugh de la Cruz Montgomery-Papadopoulos';
 const PROVIDERS = [
   { id: 'apple', name: 'Apple' },
   { id: 'google', name: 'Google' },
 ];
 
+const stallRequests = (page, urlPattern) => page.route(urlPattern, () => {});
+
 async function fillFields(page, textsByLabel) {
   for (const [label, text] of Object.entries(textsByLabel)) await getControl(page, label).fill(text);
 }
 
-async function chooseFile(page, label, text) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressControls(page, label);
-  await (
-    await fileChooser
-  ).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) });
+/** Answers the next pull with 1,000 of 2,400 records, and never answers the following request. */
+async function stallPullAfterFirstPage(page) {
+  const events = Array.from({ length: 1000 }, () => buildEvent({ date: '2020-01-01' }));
+  const json = buildSyncPage({ events, hasMore: true, remainingCount: 1400 });
+  await stallRequests(page, '**/sync*');
+  await page.route('**/sync*', (route) => route.fulfill({ json }), { times: 1 });
 }
 
 test('sign-in', async ({ openApp }) => {
@@ -48,6 +49,11 @@ test('sign-in', async ({ openApp }) => {
   await page.context().setOffline(true);
   await pressControls(page, 'Create account');
   await captureScreen(page, 'account-register-invalid-offline', 'Use 10 to 128 characters.');
+  await page.context().setOffline(false);
+  await stallRequests(page, '**/auth/register');
+  await fillFields(page, { Name: 'Alex', Password: PASSWORD });
+  await pressControls(page, 'Create account');
+  await captureScreen(page, 'account-register-loading', 'At least 10 characters.');
 });
 
 test('recovery code', async ({ openApp }) => {
@@ -63,25 +69,27 @@ test('signed-out data', async ({ openApp }) => {
   await createAcceptedShares(account, await registerUniqueAccount('Sam'));
   const shift = buildShift();
   const page = await openApp({ records: { events: [shift, buildEvent()], ...buildPrivateRecords(shift) } });
-  await pressControls(page, 'Settings');
-  await captureScreen(page, 'account-settings-signed-out', 'Sync and share with friends');
-  await pressControls(page, 'Sign in');
+  await pressControls(page, 'Settings', 'Sign in');
   await fillFields(page, { 'E-mail': account.user.email, Password: PASSWORD });
   await pressControls(page, 'Sign in');
   await captureScreen(page, 'account-signed-out-data', 'is shared with Sam');
+  await stallPullAfterFirstPage(page);
+  await pressControls(page, 'Add to my account');
+  await getControl(page, 'Syncing…').waitFor();
+  await captureScreen(page, 'account-signed-out-data-progress', 'is shared with Sam');
 });
 
-test('settings and account', async ({ openApp }) => {
-  const account = await registerUniqueAccount('Alex');
-  const page = await openApp({ account });
-  await pressControls(page, 'Settings');
-  await captureScreen(page, 'account-settings', 'All changes synced');
-  await page.getByText('export now and then').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'account-settings-data', 'No backup exported yet');
-  await pressControls(page, 'Week starts on');
-  await captureScreen(page, 'account-week-start', 'Follows your phone');
+test('account', async ({ openApp }) => {
+  const page = await openApp({ account: await registerUniqueAccount('Alex') });
+  await pressControls(page, 'Settings', 'Alex');
+  await captureScreen(page, 'account-synced', 'Last synced at');
+  await pressControls(page, 'Change password');
+  await captureScreen(page, 'account-password', 'Your other phones');
+  await page.route('**/sync*', (route) => route.fulfill({ status: 502 }));
+  await pressControls(page, 'Close', 'Sync now');
+  await captureScreen(page, 'account-server-error', 'Sync is down for now');
   await page.context().setOffline(true);
-  await pressControls(page, 'Monday', 'Alex');
+  await pressControls(page, 'Back', 'Week starts on', 'Monday', 'Alex');
   await captureScreen(page, 'account-offline', '1 change waiting');
   await pressControls(page, 'Sign out');
   await captureScreen(page, 'account-sign-out', 'Sign out?');
@@ -89,74 +97,54 @@ test('settings and account', async ({ openApp }) => {
   await captureScreen(page, 'account-sign-out-erase', 'Erase from this phone?');
   await pressControls(page, 'Cancel', 'Change name', 'Save');
   await captureScreen(page, 'account-name-offline', 'Could not reach Daymoon');
-  await page.context().setOffline(false);
-  await pressControls(page, 'Close');
-  await captureScreen(page, 'account-synced', 'All changes synced');
-  await pressControls(page, 'Change password');
-  await captureScreen(page, 'account-password', 'Your other phones');
+});
+
+test('expired token', async ({ openApp }) => {
+  const account = await registerUniqueAccount('Alex');
   await account.api.request('POST', '/auth/logout');
-  await page.reload();
+  const page = await openApp({ account });
   await captureScreen(page, 'account-sign-in-expired', 'Please sign in again');
-  await pressControls(page, 'Close', 'Settings', 'Alex');
+  await fillFields(page, { 'E-mail': (await registerUniqueAccount('Sam')).user.email, Password: PASSWORD });
+  await pressControls(page, 'Sign in');
+  await captureScreen(page, 'account-switch', 'Switch account?');
+  await pressControls(page, 'Cancel', 'Close', 'Settings', 'Alex');
   await captureScreen(page, 'account-expired', 'Sign in again to sync');
+  await pressControls(page, 'Sign out');
+  await captureScreen(page, 'account-sign-out-expired', 'Use without an account');
 });
 
 test('deletion by an Apple user with a long name', async ({ openApp }) => {
-  const { token, user } = await registerUniqueAccount(
-    'Alexandria-Konstantina Featherstonehaugh de la Cruz Montgomery-Papadopoulos',
-  );
+  const { token, user } = await registerUniqueAccount(LONG_NAME);
   const page = await openApp({
     account: { token, user: { ...user, hasPassword: false, providerId: 'apple' } },
   });
   await pressControls(page, 'Settings');
-  await captureScreen(page, 'account-settings-long-name', 'All changes synced');
-  await pressControls(page, user.displayName);
+  await captureScreen(page, 'account-card-long-name', 'All changes synced');
+  await pressControls(page, LONG_NAME);
   await captureScreen(page, 'account-long-name', 'Sync now');
   await pressControls(page, 'Delete account');
   await captureScreen(page, 'account-delete', 'This cannot be undone');
   await pressControls(page, 'Delete my account');
   await captureScreen(page, 'account-delete-confirm', 'Delete your account?');
+  await page.context().setOffline(true);
+  await pressControls(page, 'Delete');
+  await captureScreen(page, 'account-delete-offline', 'Could not reach Daymoon');
 });
 
-test('long first sync and rejected changes', async ({ openApp }) => {
-  const events = Array.from({ length: 8 }, () => buildEvent({ calendarId: 'missing' }));
+test('rejected changes', async ({ openApp }) => {
+  const events = Array.from({ length: 120 }, () => buildEvent({ calendarId: 'unknown' }));
+  events[1].title = 'Mandatory annual training on manual handling and fire safety, main building';
   const page = await openApp({ account: await registerUniqueAccount('Alex'), records: { events } });
   await pressControls(page, 'Settings', 'Alex');
-  await captureScreen(page, 'account-rejected', 'And 3 more');
-
-  await page.route('**/sync*', () => {});
-  await page.route(
-    '**/sync*',
-    async (route) => {
-      const response = await route.fetch();
-      const pageEvents = Array.from({ length: 1000 }, () => buildEvent({ date: '2020-01-01' }));
-      await route.fulfill({
-        response,
-        json: { ...(await response.json()), events: pageEvents, hasMore: true, remainingCount: 1400 },
-      });
-    },
-    { times: 1 },
-  );
-  await pressControls(page, 'Sync now');
-  await captureScreen(page, 'account-progress', '1000 of 2400');
-  await pressControls(page, 'Back');
-  await captureScreen(page, 'account-settings-progress', 'What I track');
+  await captureScrolledScreen(page, 'account-rejected', 'Mandatory annual training');
 });
 
-test('restore', async ({ openApp }) => {
-  const account = await registerUniqueAccount('Alex');
-  await createAcceptedShares(account, await registerUniqueAccount('Sam'));
-  const events = Array.from({ length: 1240 }, () => buildShift());
-  const backupText = await buildBackupText({ events, ...buildPrivateRecords(events[0]) });
-  const page = await openApp({ account });
-  await pressControls(page, 'Settings');
-  await expect(page.getByText('All changes synced')).toBeVisible();
-  await pressControls(page, 'Restore');
-  await captureScreen(page, 'account-restore', 'Bring your calendar back');
-  await chooseFile(page, 'Choose a file', backupText.slice(0, 500));
-  await captureScreen(page, 'account-restore-error', 'This backup is cut off');
-  await chooseFile(page, 'Choose another file', backupText);
-  await captureScreen(page, 'account-restore-preview', 'is shared with Sam');
-  await chooseFile(page, 'Choose another file', await buildBackupText({}));
-  await captureScreen(page, 'account-restore-up-to-date', 'Nothing to restore');
+test('long sync', async ({ openApp }) => {
+  const page = await openApp({ account: await registerUniqueAccount('Alex') });
+  await pressControls(page, 'Settings', 'Alex, All changes synced');
+  await stallPullAfterFirstPage(page);
+  await pressControls(page, 'Sync now');
+  await captureScreen(page, 'account-progress', '1,000 of 2,400');
+  await pressControls(page, 'Back');
+  await captureScreen(page, 'account-card-progress', 'What I track');
 });

@@ -16,3 +16,13 @@ export async function registerAccount(
   });
   return { ...account, api: createApiClient({ ...server, token: account.token }) };
 }
+
+/** Signs in as another device would, so that the app's sign-out or 401 does not affect the result. */
+export async function listServerEventTitles(server, email) {
+  const { token } = await createApiClient(server).request('POST', '/auth/login', {
+    email,
+    password: PASSWORD,
+  });
+  const { events } = await createApiClient({ ...server, token }).request('GET', '/export');
+  return events.filter(({ deleted }) => !deleted).map(({ title }) => title);
+}

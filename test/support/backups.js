@@ -1,32 +1,29 @@
 import { serializeBackup } from '../../app/src/services/backup/backupFile.js';
 import { readRecords } from '../../app/src/services/backup/mergeRecords.js';
-import { openStore } from '../../app/src/services/store/openStore.js';
-import { createFakeKeyValueStorage } from '../../dev/fakes/createFakeKeyValueStorage.js';
 import { NOW, TIME_ZONE, TODAY } from './clock.js';
-import { planRecordInserts } from './deviceStorage.js';
+import { openTestStore } from './openTestStore.js';
 import { createTestId } from './records.js';
+
+/** Every record of `buildPrivateRecords` contains this text, so that a test can search for a leak. */
+export const PRIVATE_TEXT = 'Locker code 4471';
 
 /** Builds a note on `event`, a period log and a poop log, by collection. */
 export function buildPrivateRecords(event) {
   return {
-    notes: [{ id: event.id, text: 'Locker code 4471' }],
-    periodLogs: [{ id: TODAY, date: TODAY, flow: 'medium' }],
-    poopLogs: [{ id: createTestId(), at: NOW.toISOString(), tz: TIME_ZONE, bristol: 4 }],
+    notes: [{ id: event.id, text: PRIVATE_TEXT }],
+    periodLogs: [{ id: TODAY, date: TODAY, flow: 'medium', note: PRIVATE_TEXT }],
+    poopLogs: [{ id: createTestId(), at: NOW.toISOString(), tz: TIME_ZONE, bristol: 4, note: PRIVATE_TEXT }],
   };
-}
-
-export async function createStoreWithRecords(records = {}) {
-  const store = await openStore({
-    storage: createFakeKeyValueStorage(),
-    namespace: 'test',
-    createId: createTestId,
-  });
-  await store.commit(() => planRecordInserts(records));
-  return store;
 }
 
 /** Returns the backup file of a device that holds `records`, by collection. */
 export async function buildBackupText(records) {
-  const store = await createStoreWithRecords(records);
+  const { store } = await openTestStore({ records });
   return serializeBackup({ records: readRecords(store), serverExport: null, nowMs: NOW.getTime() });
+}
+
+/** Returns `text` in the shape that `fileGateway.pickFile` resolves to. */
+export function buildPickedFile(text) {
+  const bytes = new TextEncoder().encode(text);
+  return { size: bytes.length, bytes };
 }

@@ -5,6 +5,7 @@ import { createPutChange } from '@daymoon/domain';
 import { createSession } from '../../app/src/services/session/createSession.js';
 import { createFakeKeyValueStorage } from '../../dev/fakes/createFakeKeyValueStorage.js';
 import { createFakeTokenStorage } from '../../dev/fakes/createFakeTokenStorage.js';
+import { buildEvent } from './records.js';
 
 /** Converts `{ events: [...], notes: [...] }` into changes for `store.commit`. */
 export function planRecordInserts(recordsByCollection) {
@@ -28,4 +29,11 @@ export async function createDeviceStorage({ account, records = {} } = {}) {
   await (account ? session.signIn(account) : session.continueWithoutAccount());
   await session.getState().store.commit(() => planRecordInserts(records));
   return keyValueStorage;
+}
+
+/** Returns the stored values of a device with `records` and a corrupt series, which throws when rendered. */
+export async function buildCrashingStorageValues({ events = [], ...records } = {}) {
+  const series = buildEvent({ recurrence: 'FREQ=DAILY' });
+  const storage = await createDeviceStorage({ records: { ...records, events: [...events, series] } });
+  return JSON.parse(JSON.stringify(storage.getValues()).replace('FREQ=DAILY', 'FREQ=INVALID'));
 }
