@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   '@exodus/bytes',
   '@noble/hashes',
+  'ensure-string',
 ];
 
 function createProject(platform) {

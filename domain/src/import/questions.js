@@ -15,6 +15,10 @@ export function createQuestionnaire(answers) {
     return questionsById.get(question.id).answer;
   }
 
+  function getGivenAnswer(questionId) {
+    return answers[questionId];
+  }
+
   function listQuestions() {
     return [...questionsById.values()];
   }
@@ -23,10 +27,10 @@ export function createQuestionnaire(answers) {
     return listQuestions().filter(({ answer }) => answer === undefined);
   }
 
-  return { askQuestion, listQuestions, listAmbiguities };
+  return { askQuestion, getGivenAnswer, listQuestions, listAmbiguities };
 }
 
-/** Returns the answers that also hold for a later file. A month or a year holds for one file only. */
+/** Returns the answers that also hold for a later file. A month, year or sheet holds for one file only. */
 export function getReusableAnswers(questions) {
   const reusableQuestions = questions.filter(({ kind }) => !['month', 'year', 'sheet'].includes(kind));
   return Object.fromEntries(reusableQuestions.map(({ id, answer }) => [id, answer]));

@@ -123,15 +123,12 @@ export class RosterBuilder {
     const fullNoteText = sanitizeText(noteText).trim();
     const details = { noteText: truncateText(fullNoteText, MAX_NOTE_LENGTH), originalDate };
     if (details.noteText !== fullNoteText) this.addNotice('noteTruncated', event.title, getStartDate(event));
-    if (`${event.title}${fullNoteText}`.includes('\uFFFD')) {
-      this.addNotice('undecodedCharacters', event.title, getStartDate(event));
-    }
     this.#detailsByEventId.set(event.id, details);
   }
 
   /**
-   * Adds the single events for `interval`: several if it exceeds 24 hours. `fields` has at least
-   * `title`, `allDay` and `tz`. An all-day interval runs between UTC midnights.
+   * Adds the single events for `interval`: several if it exceeds 24 hours, with the break in the first.
+   * `fields` has at least `title`, `allDay` and `tz`. An all-day interval runs between UTC midnights.
    */
   addInterval(interval, fields, details) {
     assertValidInterval(interval);
@@ -146,8 +143,12 @@ export class RosterBuilder {
     const isZeroLength = interval.endMs === startMs;
     const endMs = isZeroLength ? startMs + ZERO_LENGTH_DURATION_MS : interval.endMs;
     const parts = splitInterval({ startMs, endMs }, fields.tz);
-    for (const part of parts) {
-      this.addEvent({ ...fields, start: toIsoString(part.startMs), end: toIsoString(part.endMs) }, details);
+    for (const [index, part] of parts.entries()) {
+      const partFields = index === 0 ? fields : { ...fields, breakMinutes: null };
+      this.addEvent(
+        { ...partFields, start: toIsoString(part.startMs), end: toIsoString(part.endMs) },
+        details,
+      );
     }
     if (isZeroLength) this.addNotice('zeroLength', fields.title, getZonedDate(startMs, fields.tz));
     if (parts.length > 1) this.addNotice('split', fields.title, getZonedDate(startMs, fields.tz));

@@ -49,10 +49,6 @@ export const roster = {
       title: 'Row %{rowNumber} has a stray quotation mark',
       message: 'The rows after it cannot be told apart. Remove the mark and try again.',
     },
-    unsupportedEncoding: {
-      title: 'Some letters in this file cannot be read',
-      message: 'It is not saved as UTF-8. In Excel, save it as “CSV UTF-8” or as .xlsx.',
-    },
     unreadableFile: {
       title: 'Could not open this file',
       message: 'If it is in cloud storage, download it to this phone first, then try again.',
@@ -110,6 +106,19 @@ export const roster = {
         person: { title: 'Which column has people’s names?', label: 'Name column' },
         break: { title: 'Which column has the unpaid break?', label: 'Break column' },
       },
+    },
+    columnGroup: {
+      title: 'Which of these are your shifts?',
+      hint: 'This file has several shifts side by side in each row.',
+      label: 'Your columns',
+      untitled: 'Only set %{number}',
+      options: { all: 'All of them' },
+    },
+    midnightRange: {
+      title: 'What does 00:00 to 00:00 mean?',
+      hint: 'Some rosters write a day off this way.',
+      label: '00:00 to 00:00',
+      options: { off: 'A day off', fullDay: 'A 24-hour shift' },
     },
     dateOrder: {
       title: 'Which date is %{text}?',
@@ -220,7 +229,6 @@ export const roster = {
       split: 'Longer than 24 hours, so it is split into parts',
       zeroLength: 'Has no length, so it gets 30 minutes',
       noteTruncated: 'Its note is cut to 2,000 characters',
-      undecodedCharacters: 'Some letters are lost, as the file is not saved as UTF-8',
     },
   },
   export: {

@@ -28,16 +28,18 @@ const getOptionText = (kind, value) => t(`roster.questions.${kind}.options.${val
 const describeStartDate = (date) =>
   date && t('roster.questions.startsOn', { date: formatDate(date, 'weekdayDayMonth') });
 
+function describeColumnOption(kind, { value, label, examples }) {
+  if (!examples) return { title: getOptionText(kind, value) };
+  const title = label || t(`roster.questions.${kind}.untitled`, { number: value + 1 });
+  return { title, subtitle: examples.join(', ') };
+}
+
 const OPTION_DESCRIBERS = {
   sheet: ({ label }) => ({ title: label }),
   person: ({ label }) => ({ title: label ?? getOptionText('person', 'everyone') }),
-  column: ({ value, label, examples }) =>
-    examples
-      ? {
-          title: label || t('roster.questions.column.untitled', { number: value + 1 }),
-          subtitle: examples.join(', '),
-        }
-      : { title: getOptionText('column', value) },
+  column: (option) => describeColumnOption('column', option),
+  columnGroup: (option) => describeColumnOption('columnGroup', option),
+  midnightRange: ({ value }) => ({ title: getOptionText('midnightRange', value) }),
   dateOrder: ({ value, date }) => ({
     title: getOptionText('dateOrder', value),
     subtitle: date ? formatDate(date, 'weekdayDayMonthYear') : t('roster.questions.dateOrder.invalid'),

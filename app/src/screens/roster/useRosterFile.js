@@ -1,3 +1,5 @@
+import '../../services/roster/textDecoderPolyfill.js';
+
 import {
   assertFileSize,
   decodeRosterFile,

@@ -1,4 +1,5 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { ensureString } from 'ensure-string';
+import { strFromU8, strToU8 } from 'fflate';
 
 import { assertFileSize, ImportError } from '../errors.js';
 import { isIcsText } from '../ics/components.js';
@@ -7,7 +8,7 @@ import { parseSheetsInSteps } from '../table/parseRosterTable.js';
 import { splitCsv } from '../table/splitCsv.js';
 import { readXlsxSheets } from './readXlsxSheets.js';
 
-const SIGNATURE_LENGTH = 16;
+const SIGNATURE_LENGTH = 20;
 
 const SIGNATURES_BY_FILE_KIND = {
   archive: /^PK[^ -~]{2}/,
@@ -34,6 +35,11 @@ function createFileKindError(fileKind) {
   return new ImportError('unsupportedFile', message, { details: { fileKind } });
 }
 
+/** Some producers fold an iCalendar line inside a multi-byte character, which makes it undecodable. */
+function unfoldBytes(bytes) {
+  return strToU8(strFromU8(bytes, true).replace(/\r?\n[\t ](?=[\x80-\xBF])/g, ''), true);
+}
+
 /**
  * Returns the content of `{ name, bytes }` as `{ icsText }` or `{ sheets }`. The content decides the
  * format, whatever the file's name. Throws an `ImportError` that names any other kind of file.
@@ -53,12 +59,9 @@ export async function decodeRosterFile({ name, bytes }) {
   }
   if (fileKind) throw createFileKindError(fileKind);
 
-  // Reads UTF-8, and UTF-16 with a byte order mark. Any other byte sequence becomes U+FFFD.
-  const text = legacyHookDecode(bytes);
+  const text = ensureString(signature.includes('BEGIN:VCALENDAR') ? unfoldBytes(bytes) : bytes);
   if (isIcsText(text)) return { icsText: text };
   if (text.includes('\0')) throw createFileKindError('binary');
-  if (text.includes('\uFFFD'))
-    throw new ImportError('unsupportedEncoding', 'table must be UTF-8 or UTF-16 text');
   return { sheets: [{ name: '', rows: splitCsv(text) }] };
 }
 

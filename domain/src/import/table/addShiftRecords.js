@@ -2,15 +2,18 @@
 // any of the fields of `RECORD_DEFAULTS`.
 import { millisecondsInDay, millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 
+import { TIME_OFF_TITLES } from '../../pay/timeOffChanges.js';
 import { MAX_BREAK_MINUTES } from '../../records/fields.js';
-import { addDaysToDate } from '../../time/dates.js';
+import { addDaysToDate, getModulus, listDates } from '../../time/dates.js';
+import { getDurationMinutes } from '../../time/intervals.js';
 import { convertWallInterval, convertWallToInstantMs, toWallMs } from '../../time/zones.js';
 import { createTimeOffFields, findAbsenceKind } from '../absenceLabels.js';
 import { EntryError } from '../errors.js';
 import { findIanaTimeZone, findWindowsTimeZone, resolveUnknownTimeZone } from '../timeZoneNames.js';
+import { isDateText } from './cellKinds.js';
 import { resolveCode } from './resolveCode.js';
-import { is24HourTime, resolveTimeRange } from './resolveTimeRange.js';
-import { parseDurationMinutes, parseTime, parseTimeRanges } from './timeCells.js';
+import { is24HourTime, isDayOffRange, resolveTimeRange } from './resolveTimeRange.js';
+import { createTimeNormalizer, parseDurationMinutes, parseTime, parseTimeRanges } from './timeCells.js';
 
 /** `shiftText` holds a code or time ranges. An offset is set when a date-time names its UTC offset. */
 const RECORD_DEFAULTS = {
@@ -32,11 +35,11 @@ const RECORD_DEFAULTS = {
   isGridCell: false,
 };
 
-const TIME_OFF_TITLES = { vacation: 'Vacation', sick: 'Sick day' };
-
 /** Adds `ranges`, each `{ start, end }` of clock times, and the `label` that stands beside them. */
-function parseRecordTimes(partialRecord) {
+function parseRecordTimes(partialRecord, normalizeTime) {
   const record = { ...RECORD_DEFAULTS, ...partialRecord };
+  record.startText = normalizeTime(record.startText);
+  record.endText = normalizeTime(record.endText);
   const [start, end] = [record.startText, record.endText].map(parseTime);
   const times =
     start && end
@@ -54,11 +57,17 @@ function getTimeZone({ timeZoneName }, context) {
   );
 }
 
-function getBreakMinutes({ breakText, breakUnit }) {
+/** Reads a length or a range such as "12:30-1:00". A value that fills the shift is a time of day. */
+function getBreakMinutes({ breakText, breakUnit }, interval) {
   if (!breakText) return null;
-  const breakMinutes = parseDurationMinutes(breakText, breakUnit);
-  if (breakMinutes === null || breakMinutes > MAX_BREAK_MINUTES)
+  const { ranges } = parseTimeRanges(breakText);
+  const breakMinutes =
+    ranges.length === 1
+      ? getModulus(ranges[0].end.minuteOfDay - ranges[0].start.minuteOfDay, minutesInDay / 2)
+      : parseDurationMinutes(breakText, breakUnit);
+  if (breakMinutes === null || breakMinutes > Math.min(getDurationMinutes(interval) - 1, MAX_BREAK_MINUTES)) {
     throw new EntryError('invalidBreak', breakText);
+  }
   return breakMinutes;
 }
 
@@ -79,7 +88,7 @@ function getInterval(record, { startTime, endTime }, timeZone) {
 function addTimedEvent(record, getZonedInterval, fields, context) {
   const timeZone = getTimeZone(record, context);
   const interval = getZonedInterval(timeZone);
-  const breakMinutes = getBreakMinutes(record) ?? fields.breakMinutes ?? null;
+  const breakMinutes = getBreakMinutes(record, interval) ?? fields.breakMinutes ?? null;
   context.builder.addInterval(
     interval,
     { ...fields, breakMinutes, allDay: false, tz: timeZone === 'UTC' ? context.timeZone : timeZone },
@@ -99,12 +108,22 @@ function addAllDayEvent({ date, endDate, endText, noteText }, fields, { builder,
   );
 }
 
+/** Adds the template's shift on the record's date, and daily after it until a shift ends on its end date. */
+function addTemplateEvents(record, shiftTemplate, context) {
+  const { id: shiftTemplateId, label: title, startTime, endTime, breakMinutes } = shiftTemplate;
+  const endDate = record.endDate ?? record.date;
+  if (endDate < record.date) throw new EntryError('endBeforeStart');
+  const hasShiftOnEndDate = endTime > startTime || endDate === record.date;
+  for (const date of listDates(record.date, hasShiftOnEndDate ? addDaysToDate(endDate, 1) : endDate)) {
+    const getZonedInterval = (timeZone) => getInterval({ date }, shiftTemplate, timeZone);
+    addTimedEvent(record, getZonedInterval, { title, breakMinutes, shiftTemplateId }, context);
+  }
+}
+
 /** `meaning` is a result of `resolveCode`. A grid's days off are too many to list as skipped. */
 function addCodedEvent(record, { value, shiftTemplate }, context) {
   if (shiftTemplate) {
-    const { id: shiftTemplateId, label: title, breakMinutes } = shiftTemplate;
-    const getZonedInterval = (timeZone) => getInterval(record, shiftTemplate, timeZone);
-    addTimedEvent(record, getZonedInterval, { title, breakMinutes, shiftTemplateId }, context);
+    addTemplateEvents(record, shiftTemplate, context);
   } else if (value === 'allDay') {
     addAllDayEvent(record, { title: record.title || record.shiftText }, context);
   } else if (value !== 'off') {
@@ -115,6 +134,11 @@ function addCodedEvent(record, { value, shiftTemplate }, context) {
 }
 
 function addRangeEvent(record, range, context) {
+  const endsOnLaterDate = record.endDate > record.date;
+  if (!endsOnLaterDate && isDayOffRange(range, context)) {
+    addCodedEvent(record, { value: 'off' }, context);
+    return;
+  }
   const times = resolveTimeRange(range, context);
   // A start at 24:00 is the end of its date.
   const date = range.start.minuteOfDay === minutesInDay ? addDaysToDate(record.date, 1) : record.date;
@@ -134,6 +158,11 @@ function addDurationEvent(record, context) {
   addTimedEvent(record, getZonedInterval, { title: record.title }, context);
 }
 
+/** False for a damaged time, a time that a spreadsheet turned into a date, and an error such as `#REF!`. */
+function isCodeText(text) {
+  return Boolean(text) && !/\d[:.]\d\d|\d{4}|^#(.+[!?]|N\/A|#+)$/.test(text) && !isDateText(text);
+}
+
 function addShiftRecord(record, context) {
   const { title, shiftText, startText, endText, ranges } = record;
   if (record.isCancelled) throw new EntryError('cancelled');
@@ -147,19 +176,25 @@ function addShiftRecord(record, context) {
     for (const range of ranges) addRangeEvent(record, range, context);
   } else if (record.durationText && parseTime(startText)) {
     addDurationEvent(record, context);
-  } else if (shiftText && !/\d[:.]\d\d|\d{4}/.test(shiftText)) {
+  } else if (isCodeText(shiftText)) {
     const meaning = resolveCode(shiftText, context);
     if (meaning) addCodedEvent(record, meaning, context);
   } else {
     const invalidText = shiftText || [startText, endText].find((text) => text && !parseTime(text));
     if (invalidText) throw new EntryError('invalidTime', invalidText);
-    if (!record.isGridCell) throw new EntryError('missingTime');
+    const isEmpty =
+      !title && !startText && !endText && !record.noteText && !/[1-9]/.test(record.durationText);
+    if (!record.isGridCell) throw new EntryError(isEmpty ? 'dayOff' : 'missingTime');
   }
 }
 
 /** Adds `partialRecords` to `context.builder`, and yields the progress, from 0 to 1, after each. */
 export function* addShiftRecords(partialRecords, context) {
-  const records = partialRecords.map(parseRecordTimes);
+  const timeTexts = new Set(
+    partialRecords.flatMap(({ startText = '', endText = '' }) => [startText, endText]),
+  );
+  const normalizeTime = createTimeNormalizer([...timeTexts]);
+  const records = partialRecords.map((record) => parseRecordTimes(record, normalizeTime));
   const uses24HourClock = records.some(({ ranges }) =>
     ranges.some(({ start, end }) => is24HourTime(start) || is24HourTime(end)),
   );

@@ -11,7 +11,11 @@ const UNIX_EPOCH_SERIAL = 25569;
 const SERIAL_PATTERN = /^[3-6]\d{4}([.,]\d+)?$/;
 const TIME_SUFFIX_PATTERN =
   /(?:(?<=\d)t| )(\d\d?(?::\d\d| ?[ap]\.?m\b|h\d\d).*)$|(?<=[./-]\d{4}) (\d\d?\.?\d\d)$/;
-const OFFSET_PATTERN = /(?<=:\d\d) ?(z|utc|\+\d\d:?\d\d)$|(?<=:\d\d:[\d.]+) ?(z|[+-]\d\d(?::?\d\d)?)$/;
+const OFFSET_PATTERN =
+  /(?<=:\d\d) ?(z|utc|\+\d\d:?\d\d)$|(?<=:\d\d:[\d.]+|\dt\d\d:\d\d) ?(z|[+-]\d\d(?::?\d\d)?)$/;
+// In "15-17 Feb" or "Feb 15-17", 17 is no year.
+const DAY_RANGE_PATTERN =
+  /\d[a-z]{0,2} ?[-–&/] ?\d\d?[a-z]{0,2} [a-z]{3}|[a-z]\.? \d\d?[a-z]{0,2} ?[-–&] ?\d\d?[a-z]{0,2}$/;
 const IGNORED_WORDS = ['st', 'nd', 'rd', 'th', 'of', 'the', 'at', 'de'];
 
 // English, German, French, Spanish and Dutch.
@@ -113,16 +117,17 @@ export function parseDateCell(cellText) {
   const numbers = dateText.match(/\d+/g) ?? [];
   const words = parseWords((dateText.match(/[a-z]+/g) ?? []).filter((word) => !IGNORED_WORDS.includes(word)));
   if (!words || numbers.length === 0 || numbers.length > 3 || dateText.includes(':')) return null;
+  if (words.month && DAY_RANGE_PATTERN.test(dateText)) return null;
   const fieldsByOrder = getFieldsByOrder(numbers, words.month);
   if (!fieldsByOrder) return null;
 
   const timeText = timeMatch?.[1] ?? timeMatch?.[2] ?? '';
-  const offsetMatch = OFFSET_PATTERN.exec(timeText);
+  const offsetText = OFFSET_PATTERN.exec(text)?.[0] ?? '';
   return {
     fieldsByOrder,
     weekday: words.weekday,
-    timeText: timeText.slice(0, offsetMatch?.index),
-    offsetMs: offsetMatch ? parseUtcOffsetMs(offsetMatch[0].trim()) : undefined,
+    timeText: timeText.slice(0, timeText.length - offsetText.length),
+    offsetMs: offsetText ? parseUtcOffsetMs(offsetText.trim()) : undefined,
   };
 }
 
@@ -142,4 +147,11 @@ export function findTitleMonth(titleText) {
   }
   const [, year, month] = /\b(20\d\d)-(0[1-9]|1[0-2])(-01)?(?![\d-])/.exec(text) ?? [];
   return year && formatMonth(year, month);
+}
+
+/** True for a label such as "Week 2", "March" or "Roster March 2027". */
+export function isPeriodLabel(labelText) {
+  const text = foldText(labelText);
+  const isMonthName = MONTH_NAMES.some((names) => names.split(' ').includes(text));
+  return isMonthName || /\b(week|wk|w\/[ce])\b/.test(text) || Boolean(findTitleMonth(text));
 }

@@ -2,9 +2,10 @@
 // `{ index, width, weekday }` if the header has weekday names only.
 import { getModulus } from '../../time/dates.js';
 import { isDateText } from './cellKinds.js';
-import { parseDateCell, parseWeekday } from './dateCells.js';
+import { isPeriodLabel, parseDateCell, parseWeekday } from './dateCells.js';
 
 const MIN_DAY_COLUMN_COUNT = 3;
+const WORKWEEK_DAYS = 5;
 const WEEKEND_GAP_DAYS = 3;
 const EARLIEST_LAST_WORKDAY = 26;
 
@@ -80,6 +81,19 @@ export function listWeekdayColumns(row) {
     (previous, next) => getModulus(next.weekday - previous.weekday, 7) === 1,
   );
   return isHeader ? headerCells.filter(({ weekday }) => weekday !== undefined) : [];
+}
+
+/**
+ * True if a row with `dayColumns` repeats `header` for other days. Shifts can look like dates too: the
+ * codes 1, 2, 3, or "9-5" that a spreadsheet turned into 9 May. Their row starts with a person's name.
+ */
+export function isRepeatedHeader(row, dayColumns, header) {
+  const [label, headerLabel] = [row, header].map(({ cells }) =>
+    cells.slice(0, header.dayColumns[0].index).join(' ').trim(),
+  );
+  const hasName = label && label !== headerLabel && !isPeriodLabel(label) && !parseDateCell(label);
+  if (!hasName || !dayColumns[0].dateCell) return true;
+  return dayColumns.length >= WORKWEEK_DAYS && areSuccessiveDays(dayColumns);
 }
 
 /** True for a row such as M, T, W, T, F in `dayColumns`. */

@@ -3,11 +3,12 @@ import { addDaysToDate, getModulus, getWeekday } from '../../time/dates.js';
 import { groupBy } from '../../collections.js';
 import { isDateText } from './cellKinds.js';
 import { findTitleMonth, parseDateCell, parseWeekday } from './dateCells.js';
-import { hasWeekdayInitials, listDateColumns, listWeekdayColumns } from './gridHeaders.js';
+import { hasWeekdayInitials, isRepeatedHeader, listDateColumns, listWeekdayColumns } from './gridHeaders.js';
 import { getHeaderRole } from './headerRoles.js';
 import { countHeaderRoles, HEADER_SEARCH_ROW_COUNT } from './listLayout.js';
 import { resolveDateOrder, resolveDates } from './resolveDates.js';
 import { isTotalRow, selectPersonRows } from './selectPersonRows.js';
+import { countFilledCells } from './sheetRows.js';
 import { parseTime } from './timeCells.js';
 
 const LAYOUT_KEY = 'grid';
@@ -30,8 +31,8 @@ function findWeekDate({ cells }) {
 }
 
 /** Returns the cells under name headers, or else all cells left of the days. */
-function getName({ cells }, header) {
-  const labels = cells.slice(0, header.dayColumns[0].index);
+function getName({ values }, header) {
+  const labels = values.slice(0, header.dayColumns[0].index);
   const names = labels.filter((_, index) =>
     ['person', 'namePart'].includes(getHeaderRole(header.cells[index])),
   );
@@ -53,9 +54,9 @@ function scanRows({ rows, name: sheetName }, listDayColumns) {
 
   for (const [index, row] of rows.entries()) {
     const columns = listDayColumns(row);
-    const isHeader = columns.length > 0;
+    const isHeader = columns.length > 0 && (!header || isRepeatedHeader(row, columns, header));
     const labelText = row.cells.slice(0, columns[0]?.index).join(' ');
-    const isTitle = !header || isHeader || row.cells.filter(Boolean).length === 1;
+    const isTitle = !header || isHeader || countFilledCells(row) === 1;
     const namesMonth = isTitle && Boolean(findTitleMonth(labelText));
     if (namesMonth && (header || !findTitleMonth(titleText) || titleText === sheetName))
       titleText = labelText;
@@ -66,6 +67,7 @@ function scanRows({ rows, name: sheetName }, listDayColumns) {
       weekDate = { ...rowWeekDate, titleText };
       dateSources.push(weekDate);
     }
+    const namesPeriod = namesMonth || (isTitle && rowWeekDate);
     if (isHeader) {
       const weekdayRow = [rows[index - 1], rows[index + 1]].find(isWeekdayRow);
       header = {
@@ -73,7 +75,7 @@ function scanRows({ rows, name: sheetName }, listDayColumns) {
         dayColumns: addWeekdays(columns, weekdayRow).map((column) => ({ ...column, titleText })),
       };
       dateSources.push(...header.dayColumns.filter(({ dateCell }) => dateCell));
-    } else if (header && !namesMonth && !isWeekdayRow(row) && !hasWeekdayInitials(row, header.dayColumns)) {
+    } else if (header && !namesPeriod && !isWeekdayRow(row) && !hasWeekdayInitials(row, header.dayColumns)) {
       shiftRows.push({ ...row, name: getName(row, header), dayColumns: header.dayColumns, weekDate });
     }
   }
@@ -111,8 +113,8 @@ function resolveSourceDates(dateSources, context) {
 }
 
 /** Joins a start and an end that stand in two cells under one day. */
-function getShiftText({ cells }, { index, width }) {
-  const [first = '', second = ''] = cells.slice(index, index + width);
+function getShiftText({ values }, { index, width }) {
+  const [first = '', second = ''] = values.slice(index, index + width);
   return parseTime(first) && parseTime(second) ? `${first} - ${second}` : first;
 }
 

@@ -1,7 +1,7 @@
 import { foldText } from './text.js';
 
-const START_WORDS = 'starts?|starting|begins?|beginn|from|von|debut|inicio|desde|van|dtstart';
-const END_WORDS = 'ends?|ending|ende|finish(es)?|stop|until|till|bis|fin|hasta|einde?|tot|dtend';
+const START_WORDS = 'starts?|starting|begins?|beginn|from|von|debut|inicio|entrada|desde|van|dtstart';
+const END_WORDS = 'ends?|ending|ende|finish(es)?|stop|until|till|bis|fin|salida|hasta|einde?|tot|dtend';
 const DATE_WORDS = 'dates?|datum|fecha';
 
 // The first match wins. `ignored` keeps columns such as "Hire date" and "Break start" out of other roles.
@@ -10,7 +10,7 @@ const ROLE_PATTERNS = [
   ['timeZone', /\btime ?zone\b|^tz$/],
   [
     'ignored',
-    /\b(reminder|created|updated|modified|published|printed|birth|hired?|week|rate|cost|wage|pay|paid|id|number|e ?mail|phone|show|manager|supervisor|organizer|color|calendar)\b/,
+    /\b(reminder|created|updated|modified|published|printed|birth|hired?|week|rate|cost|wage|pay|paid|id|number|e ?mail|phone|show|manager|supervisor|organizer|color|calendar|day or night)\b/,
   ],
   ['ignored', /\b(break|lunch|meal) (start|end|in|out)\b/],
   ['break', /^(?!.*\b(less|excl\w*|incl\w*)\b).*\b(breaks?|mealbreak|lunch|meal|pause|pauze|descanso)\b/],
@@ -34,12 +34,16 @@ const ROLE_PATTERNS = [
   ['ignored', /\b(location|site|ward|department|unit|schedule) name\b/],
   ['duration', /\b(hours|hrs|duration|length|stunden)\b/],
   ['time', /\b(times?|timings?|zeit|horaires?|horario|tijd)\b/],
-  ['position', /\b(position|role|job|task|activity|assignment)\b/],
+  ['position', /\b(position|role|job|poste|task|activity|assignment)\b/],
   ['title', /\b(subject|title|summary|shifts?|duty|code|label|event|schicht|dienst|turno)\b|^type$/],
   ['namePart', /\b(first|last|given|family|sur|fore|vor|nach) ?name\b/],
   [
     'person',
     /\b(names?|employees?|staff|member|person|worker|nurse|doctor|colleague|user|assigned|assignee|who|mitarbeiter|nom|nombre|naam)\b/,
+  ],
+  [
+    'ignored',
+    /\b(location|site|ward|department|unit|area|category|categories|priority|private|sensitivity|attendees)\b/,
   ],
 ];
 

@@ -1,27 +1,30 @@
-// A list has one row per shift. A row is `{ rowNumber, cells }` and is never empty.
+// A list has one row per shift.
 import { assertEventCount, EntryError } from '../errors.js';
 import { hashValues } from '../importKeys.js';
 import { isDateText } from './cellKinds.js';
+import { selectColumnGroups } from './columnGroups.js';
 import { isDayOnly, parseDateCell } from './dateCells.js';
 import { getHeaderRole, getHeaderUnit } from './headerRoles.js';
+import { assignSections } from './listSections.js';
 import { resolveColumns } from './resolveColumns.js';
 import { resolveDateOrder, resolveDates } from './resolveDates.js';
 import { isTotalRow, selectPersonRows } from './selectPersonRows.js';
+import { countFilledCells, getValue } from './sheetRows.js';
 import { foldText } from './text.js';
 
 export const HEADER_SEARCH_ROW_COUNT = 50;
 
 /** Counts the different roles in a row that could be the header of a list. */
-export function countHeaderRoles({ cells }) {
-  const roles = new Set(cells.map(getHeaderRole).filter(Boolean));
+export function countHeaderRoles(row) {
+  const roles = new Set(row.cells.map(getHeaderRole).filter(Boolean));
   const hasKeyRole = roles.has('date') || roles.has('start');
-  return hasKeyRole && cells.filter(Boolean).length > 1 && !cells.some(isDateText) ? roles.size : 0;
+  return hasKeyRole && countFilledCells(row) > 1 && !row.cells.some(isDateText) ? roles.size : 0;
 }
 
 /** Splits `rows` at the header: the row with the most known wording, or else the one above the data. */
 function splitAtHeader(rows) {
   const firstRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
-  const hasSeveralCells = (row) => row?.cells.filter(Boolean).length > 1;
+  const hasSeveralCells = (row) => Boolean(row) && countFilledCells(row) > 1;
   const roleCounts = firstRows.map(countHeaderRoles);
   const maxRoleCount = Math.max(...roleCounts);
   const dataIndex =
@@ -38,10 +41,6 @@ function splitAtHeader(rows) {
   };
 }
 
-function getCell(row, column) {
-  return (column && row.cells[column.index]) ?? '';
-}
-
 /** Returns `{ dateText, dateCell, timeText }` for a shift's start or end. Either cell may hold both parts. */
 function readBoundary(dateText, timeText) {
   const combinedCell = parseDateCell(timeText);
@@ -55,11 +54,12 @@ function readBoundary(dateText, timeText) {
 
 function readBoundaries(row, columns) {
   const [start, end] = [
-    [columns.date, columns.start],
-    [columns.endDate, columns.end],
-  ].map(([dateColumn, timeColumn]) => {
-    const boundary = readBoundary(getCell(row, dateColumn), getCell(row, timeColumn));
-    const hasEmptyTimeCell = (timeColumn ?? columns.shift) && !getCell(row, timeColumn);
+    [columns.date, columns.start, columns.startMeridiem],
+    [columns.endDate, columns.end, columns.endMeridiem],
+  ].map(([dateColumn, timeColumn, meridiemColumn]) => {
+    const timeText = getValue(row, timeColumn) + getValue(row, meridiemColumn);
+    const boundary = readBoundary(getValue(row, dateColumn), timeText);
+    const hasEmptyTimeCell = (timeColumn ?? columns.shift) && !getValue(row, timeColumn);
     return hasEmptyTimeCell ? { ...boundary, timeText: '' } : boundary;
   });
   return { ...row, start, end };
@@ -77,16 +77,16 @@ function createRecord(row, { date, endDate }, columns) {
     endText: end.timeText,
     startOffsetMs: start.dateCell.offsetMs,
     endOffsetMs: end.dateCell?.offsetMs,
-    shiftText: getCell(row, columns.shift),
-    durationText: getCell(row, columns.duration),
+    shiftText: getValue(row, columns.shift),
+    durationText: getValue(row, columns.duration),
     durationUnit: getHeaderUnit(columns.duration?.header ?? ''),
-    breakText: getCell(row, columns.break),
+    breakText: getValue(row, columns.break),
     breakUnit: getHeaderUnit(columns.break?.header ?? ''),
-    title: getCell(row, columns.title),
-    noteText: getCell(row, columns.note),
-    timeZoneName: getCell(row, columns.timeZone),
-    isAllDay: /^(true|t|yes|y|x|1|wahr|vrai|verdadero|waar)$/i.test(getCell(row, columns.allDay)),
-    isCancelled: /^(cancell?ed|deleted|declined)$/i.test(getCell(row, columns.status)),
+    title: getValue(row, columns.title),
+    noteText: getValue(row, columns.note),
+    timeZoneName: getValue(row, columns.timeZone),
+    isAllDay: /^(true|t|yes|y|x|1|wahr|vrai|verdadero|waar)$/i.test(getValue(row, columns.allDay)),
+    isCancelled: /^(cancell?ed|deleted|declined)$/i.test(getValue(row, columns.status)),
   };
 }
 
@@ -97,30 +97,42 @@ function listDateCells(rows) {
   return hasFullDates ? dateCells.map((cell) => (isDayOnly(cell) ? null : cell)) : dateCells;
 }
 
+function isSummaryRow(row) {
+  return isTotalRow(row) && !row.cells.some(isDateText);
+}
+
+/** Lists a row for each shift, without totals, headings and repeated headers. */
+function listShiftRows({ titleRows, headerCells, dataRows, layoutKey }, questionnaire) {
+  const headerText = headerCells.join();
+  const bodyRows = dataRows.filter((row) => !isSummaryRow(row) && row.cells.join() !== headerText);
+  const rows = assignSections(bodyRows, titleRows);
+  return selectColumnGroups({ headerCells, labelRow: titleRows.at(-2), rows, layoutKey }, questionnaire);
+}
+
+function getPersonName(row, nameColumns) {
+  if (nameColumns.length === 0) return row.sectionName;
+  const nameParts = nameColumns.map((column) => getValue(row, column));
+  return nameParts.join(' ').trim();
+}
+
 /** Returns the user's shift records (see addShiftRecords.js), or `null` if the sheet has no dates. */
 export function readList(sheet, context) {
   const { builder, questionnaire } = context;
   const { titleRows, headerCells, dataRows } = splitAtHeader(sheet.rows);
-  const headerText = headerCells.join();
-  const isSummaryRow = (row) => isTotalRow(row) && !row.cells.some(isDateText);
-  const shiftRows = dataRows.filter((row) => !isSummaryRow(row) && row.cells.join() !== headerText);
   const layoutKey = hashValues(headerCells.map(foldText));
+  const shiftRows = listShiftRows({ titleRows, headerCells, dataRows, layoutKey }, questionnaire);
   const columns = resolveColumns({ headerCells, rows: shiftRows, layoutKey }, questionnaire);
   if (!columns) return null;
   for (const { rowNumber } of dataRows.filter(isSummaryRow))
     builder.addSkippedEntry({ reason: 'totalRow', rowNumber });
 
-  const getName = (row) =>
-    columns.names
-      .map((column) => getCell(row, column))
-      .join(' ')
-      .trim();
+  const getName = (row) => getPersonName(row, columns.names);
   const personRows = selectPersonRows({ rows: shiftRows, getName, layoutKey }, context);
   if (questionnaire.listAmbiguities().length === 0) assertEventCount(personRows.length);
 
   // Everyone's rows count as evidence for the date order.
   const dateColumns = [columns.date, columns.endDate, columns.start, columns.end];
-  const dateTexts = new Set(dateColumns.flatMap((column) => shiftRows.map((row) => getCell(row, column))));
+  const dateTexts = new Set(dateColumns.flatMap((column) => shiftRows.map((row) => getValue(row, column))));
   const rows = personRows.map((row) => readBoundaries(row, columns));
   const texts = [
     ...new Set([...rows.map(({ start }) => start.dateText), ...[...dateTexts].filter(isDateText)]),
@@ -134,7 +146,7 @@ export function readList(sheet, context) {
 
   return rows.flatMap((row, index) => {
     const [date, endDate] = dates.slice(index * 2, index * 2 + 2);
-    const source = { rowNumber: row.rowNumber, title: getCell(row, columns.title), date };
+    const source = { rowNumber: row.rowNumber, title: getValue(row, columns.title), date };
     return builder.readOrSkip(source, () => createRecord(row, { date, endDate }, columns)) ?? [];
   });
 }

@@ -6,16 +6,11 @@ import { addShiftRecords } from './addShiftRecords.js';
 import { isDateText } from './cellKinds.js';
 import { readGrid, selectHeaderReader } from './gridLayout.js';
 import { countHeaderRoles, HEADER_SEARCH_ROW_COUNT, readList } from './listLayout.js';
+import { normalizeSheet } from './sheetRows.js';
 import { splitCsv } from './splitCsv.js';
-import { cleanCell } from './text.js';
 
 // While the person or a column is undecided, this many records are read to collect further questions.
 const PROVISIONAL_RECORD_COUNT = 1000;
-
-function normalizeSheet({ name, rows }) {
-  const numberedRows = rows.map((cells, index) => ({ rowNumber: index + 1, cells: cells.map(cleanCell) }));
-  return { name, rows: numberedRows.filter(({ cells }) => cells.some(Boolean)) };
-}
 
 function hasDates({ rows }) {
   const firstRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
@@ -38,8 +33,8 @@ function selectSheet(sheets, questionnaire) {
 }
 
 /**
- * Reads `sheets`, each `{ name, rows }` with rows of cell texts, into a roster. It yields its progress,
- * from 0 to 1. While the roster has ambiguities, it has no events.
+ * Reads `sheets`, each `{ name, rows, mergedRanges? }` with rows of cell texts, into a roster. It yields
+ * its progress, from 0 to 1. While the roster has ambiguities, it has no events.
  */
 export function* parseSheetsInSteps(sheets, options) {
   const context = createParseContext(options);

@@ -1,6 +1,7 @@
 // Assigns the columns of a table with one row per shift, by header wording first and content second.
 import { getCellKind } from './cellKinds.js';
 import { getHeaderRole } from './headerRoles.js';
+import { getValue } from './sheetRows.js';
 
 const MAX_COLUMN_COUNT = 200;
 const SAMPLE_SIZE = 40;
@@ -8,11 +9,11 @@ const EXAMPLE_COUNT = 3;
 const NO_COLUMN = 'none';
 
 function describeColumns(headerCells, rows) {
-  const columnCount = rows.reduce((count, { cells }) => Math.max(count, cells.length), 0);
+  const columnCount = rows.reduce((count, { values }) => Math.max(count, values.length), 0);
   return Array.from({ length: Math.min(columnCount, MAX_COLUMN_COUNT) }, (_, index) => {
     const samples = new Set();
-    for (const { cells } of rows) {
-      if (cells[index]) samples.add(cells[index]);
+    for (const { values } of rows) {
+      if (values[index]) samples.add(values[index]);
       if (samples.size === SAMPLE_SIZE) break;
     }
     const header = headerCells[index] ?? '';
@@ -63,25 +64,47 @@ function createFilter(roles, kinds) {
 }
 
 function hasRepeatedValues(rows, column) {
-  const values = rows.map(({ cells }) => cells[column.index]).filter(Boolean);
+  const values = rows.map((row) => getValue(row, column)).filter(Boolean);
   return new Set(values).size < values.length;
 }
 
+/** Ranges under unknown wording may be one person's, and the user's own column may hold only codes. */
+function takeRangeColumn(takeColumn, columns) {
+  const rangeFilter = createFilter([undefined, 'time', 'duration', 'title', 'start', 'person'], ['range']);
+  const hasUnnamedRanges = columns.some(createFilter([undefined], ['range']));
+  const mayHoldCodes = ({ header, role, kinds }) => hasUnnamedRanges && header && !role && kinds.has('text');
+  return takeColumn('shift', [(column) => rangeFilter(column) || mayHoldCodes(column)]);
+}
+
 /** Returns `start` with `end` or `duration`; or `shift`, a column of time ranges or codes. */
-function takeTimeColumns(takeColumn, dateColumn) {
+function takeTimeColumns(takeColumn, columns, dateColumn) {
   const timeKinds = ['time', 'dateTime'];
   const unnamedTimeFilter = createFilter([undefined, 'time'], timeKinds);
   const namedStart = dateColumn.role === 'start' ? dateColumn : undefined;
   const start = takeColumn('start', [createFilter(['start'], timeKinds)]) ?? namedStart;
-  const rangeFilter = createFilter([undefined, 'time', 'duration', 'title', 'start', 'person'], ['range']);
-  const shift =
-    start?.kinds.has('time') || start?.kinds.has('dateTime') ? undefined : takeColumn('shift', [rangeFilter]);
+  const shift = timeKinds.some((kind) => start?.kinds.has(kind))
+    ? undefined
+    : takeRangeColumn(takeColumn, columns);
   if (shift) return { shift };
 
   const startColumn = start ?? takeColumn('start', [unnamedTimeFilter]);
   const end = takeColumn('end', [createFilter(['end'], timeKinds), unnamedTimeFilter]);
   const duration = end || !startColumn ? undefined : takeColumn('duration', [createFilter(['duration'])]);
   return { start: startColumn, end, duration };
+}
+
+/** One column of "AM" and "PM" can name the shift, so they count only if both times have one. */
+function takeMeridiemColumns(takeColumn, columns, { start, end }) {
+  const [startFilter, endFilter] = [start, end].map(
+    (timeColumn) =>
+      ({ index, samples }) =>
+        index - 1 === timeColumn?.index && samples.every((text) => /^[ap]\.?m\.?$/i.test(text)),
+  );
+  if (!columns.some(startFilter) || !columns.some(endFilter)) return {};
+  return {
+    startMeridiem: takeColumn('startMeridiem', [startFilter]),
+    endMeridiem: takeColumn('endMeridiem', [endFilter]),
+  };
 }
 
 /** Returns the column `{ index, header }` of each role that the table has; `null` if it has no dates. */
@@ -99,12 +122,10 @@ export function resolveColumns({ headerCells, rows, layoutKey }, questionnaire) 
   ]);
   if (!date) return null;
 
-  const endDate = takeColumn(
-    'endDate',
-    [createFilter(['endDate']), createFilter(['end'], ['date'])],
-    'never',
-  );
-  const { start, end, duration, shift: rangeColumn } = takeTimeColumns(takeColumn, date);
+  const hasOnlyEndDates = ({ role, kinds }) => role === 'end' && kinds.has('date') && !kinds.has('time');
+  const endDate = takeColumn('endDate', [createFilter(['endDate']), hasOnlyEndDates], 'never');
+  const { start, end, duration, shift: rangeColumn } = takeTimeColumns(takeColumn, columns, date);
+  const meridiemColumns = takeMeridiemColumns(takeColumn, columns, { start, end });
   const hasTimes = Boolean(start ?? end ?? rangeColumn);
   const textFilter = createFilter([undefined], ['text']);
   // Without times or a title, each further column holds the codes of one person.
@@ -112,8 +133,12 @@ export function resolveColumns({ headerCells, rows, layoutKey }, questionnaire) 
   const shift = hasTimes ? rangeColumn : takeColumn('shift', codeFilters);
 
   const nameParts = columns.filter(createFilter(['namePart']));
+  // Beside a shift column with unknown wording, other such columns are other people's shifts.
+  const mayHaveColumnPerPerson = shift && !shift.role;
   const mayHoldNames = (column) =>
-    textFilter(column) && column.samples.length > 1 && hasRepeatedValues(rows, date);
+    textFilter(column) &&
+    column.samples.length > 1 &&
+    ((column.header && !mayHaveColumnPerPerson) || hasRepeatedValues(rows, date));
   const takePersonColumn = () =>
     takeColumn('person', [createFilter(['person'], ['text'])]) ??
     takeColumn('person', [mayHoldNames], 'always');
@@ -130,6 +155,7 @@ export function resolveColumns({ headerCells, rows, layoutKey }, questionnaire) 
     endDate,
     start,
     end,
+    ...meridiemColumns,
     duration,
     shift,
     names,

@@ -40,11 +40,26 @@ function selectBestInterpretations(interpretations) {
   return interpretations.filter((interpretation) => countDates(interpretation) === maxCount);
 }
 
+function listTitleYears(titleText) {
+  return (titleText.match(/\b20\d\d\b/g) ?? []).map(Number);
+}
+
+function listNearbyYears(year) {
+  return [year - 1, year, year + 1];
+}
+
 function listCandidateYears(titleText, today) {
-  const titleYears = (titleText.match(/\b20\d\d\b/g) ?? []).map(Number);
-  return titleYears.length > 0
-    ? [...new Set(titleYears)]
-    : [-1, 0, 1].map((offset) => getYear(today) + offset);
+  const titleYears = listTitleYears(titleText);
+  return titleYears.length > 0 ? [...new Set(titleYears)] : listNearbyYears(getYear(today));
+}
+
+/** Keeps the interpretations that have a date in the title's month or year, if there are any. */
+function selectTitledInterpretations(interpretations, titleText) {
+  const titlePeriod = findTitleMonth(titleText) ?? listTitleYears(titleText)[0];
+  const matches = interpretations.filter(
+    ({ dates }) => titlePeriod && dates.some((date) => date?.startsWith(titlePeriod)),
+  );
+  return matches.length > 0 ? matches : interpretations;
 }
 
 /**
@@ -100,13 +115,14 @@ export function resolveDates({ dateCells, dateOrder, titleText, sectionId }, { t
   const values =
     kind === 'month'
       ? listCandidateMonths(dateCells, titleMonth, today)
-      : listCandidateYears(titleText, today).map(String);
-  const interpretations = selectBestInterpretations(
+      : listNearbyYears(listTitleYears(titleText)[0] ?? getYear(today)).map(String);
+  const bestInterpretations = selectBestInterpretations(
     values.map((value) => {
       const [year, month] = value.split('-').map(Number);
       return { value, dates: readDates(dateCells, dateOrder, { year, month }) };
     }),
   );
+  const interpretations = selectTitledInterpretations(bestInterpretations, titleText);
   // Weekdays repeat in several months of a year, so they alone do not determine a month.
   if (interpretations.length === 1 && (kind === 'year' || titleMonth)) return interpretations[0].dates;
 

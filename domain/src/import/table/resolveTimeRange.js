@@ -14,18 +14,28 @@ function mayLackMeridiem(time) {
   return !time.hasMeridiem && !is24HourTime(time);
 }
 
-/** True if "9-5" or "3-11" would be an unusual shift on the 24-hour clock. */
+/** True if a range such as "9-5" or "7-11" may be on the 12-hour clock. */
 function isAmbiguousRange({ start, end }, uses24HourClock) {
   if (!mayLackMeridiem(start) || !mayLackMeridiem(end)) return false;
   const isPadded = start.isPadded || end.isPadded;
   if (end.minuteOfDay < start.minuteOfDay) return !(uses24HourClock && isPadded);
-  if (uses24HourClock || isPadded) return false;
-  return end.minuteOfDay === start.minuteOfDay || start.minuteOfDay < EARLIEST_USUAL_START_MINUTE;
+  return !uses24HourClock && !isPadded;
 }
 
 function createOption(startMinute, endMinute) {
   const [startTime, endTime] = [startMinute, endMinute].map(fromMinuteOfDay);
   return { value: `${startTime}-${endTime}`, startTime, endTime };
+}
+
+/** Asks about midnight to midnight, which is a 24-hour shift or how a roster system writes a day off. */
+export function isDayOffRange({ start, end }, { questionnaire }) {
+  if (start.minuteOfDay !== 0 || end.minuteOfDay !== 0) return false;
+  const answer = questionnaire.askQuestion({
+    id: 'midnightRange',
+    kind: 'midnightRange',
+    options: [{ value: 'off' }, { value: 'fullDay' }],
+  });
+  return answer === 'off';
 }
 
 /**

@@ -1,7 +1,7 @@
 import { groupBy } from '../../collections.js';
+import { hashValues } from '../importKeys.js';
 import { foldText } from './text.js';
 
-const EVERYONE = '*';
 const TOTAL_PATTERN =
   /^((grand|weekly|monthly|daily|sub)[ -]?)?(totals?|sum$|summe|gesamt|totaal|headcount)\b/i;
 
@@ -19,13 +19,15 @@ export function selectPersonRows({ rows, getName, layoutKey }, { questionnaire, 
   for (const { rowNumber } of rows.filter((row) => !getName(row))) {
     builder.addSkippedEntry({ reason: 'missingPerson', rowNumber });
   }
-  if (rowsByName.size === 1) return rows.filter(getName);
+
+  const id = `person:${layoutKey}`;
+  // If the user chose another name before, the only name in this file may be a colleague's.
+  const givenAnswer = questionnaire.getGivenAnswer(id);
+  if (rowsByName.size === 1 && (!givenAnswer || rowsByName.has(givenAnswer))) return rows.filter(getName);
 
   const options = [...rowsByName].map(([value, [firstRow]]) => ({ value, label: getName(firstRow) }));
-  const answer = questionnaire.askQuestion({
-    id: `person:${layoutKey}`,
-    kind: 'person',
-    options: [...options, { value: EVERYONE }],
-  });
+  // The hash keeps a remembered "all rows" from applying to a file with other names.
+  if (options.length > 1) options.push({ value: `all:${hashValues([...rowsByName.keys()].sort())}` });
+  const answer = questionnaire.askQuestion({ id, kind: 'person', options });
   return rowsByName.get(answer) ?? rows.filter(getName);
 }
