@@ -1,7 +1,7 @@
 // Drives the rendered app as a user does, by accessibility label.
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { createLabelPattern } from '../support/labels.js';
 
@@ -46,4 +46,11 @@ export function pickDate(label, date) {
 
 export function pickTime(label, time) {
   return pickValue(label, new Date(`2000-01-01T${time}Z`));
+}
+
+/** `state` is `active` or `background`. */
+export async function setAppState(state) {
+  AppState.currentState = state;
+  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+  await advanceTime();
 }
