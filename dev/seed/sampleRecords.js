@@ -7,6 +7,7 @@ import {
   createShiftSpan,
   getWeekday,
   listDates,
+  planTimeOff,
   toEpochDay,
 } from '@daymoon/domain';
 
@@ -53,12 +54,28 @@ const NURSE_PAY_RULES = {
   overtimeThresholdMinutes: 2400,
 };
 
+// Time off repeats every third roster.
+const TIME_OFF_INTERVAL_DAYS = 3 * NURSE_ROSTER.length;
+const NURSE_TIME_OFF = [
+  { kind: 'vacation', firstIndex: 14, lastIndex: 20 },
+  { kind: 'sick', firstIndex: 56, lastIndex: 56 },
+];
+
 export function listSampleDates(today) {
   return listDates(addDaysToDate(today, -120), addDaysToDate(today, 62));
 }
 
 function getRosterIndex(date) {
   return (toEpochDay(date) + NURSE_ROSTER_OFFSET) % NURSE_ROSTER.length;
+}
+
+function getTimeOffIndex(date) {
+  return (toEpochDay(date) + NURSE_ROSTER_OFFSET) % TIME_OFF_INTERVAL_DAYS;
+}
+
+function isTimeOffDate(date) {
+  const index = getTimeOffIndex(date);
+  return NURSE_TIME_OFF.some(({ firstIndex, lastIndex }) => index >= firstIndex && index <= lastIndex);
 }
 
 function hasCheckIn(date, habitType) {
@@ -89,6 +106,21 @@ export function buildSampleBatches({ today, timeZone }) {
     });
   }
 
+  function buildTimeOff({ kind, firstIndex, lastIndex }) {
+    const events = buildShifts((date) => NURSE_ROSTER[getRosterIndex(date)]);
+    return dates
+      .filter((date) => getTimeOffIndex(date) === firstIndex && (kind === 'vacation' || date < today))
+      .map((firstDate) => {
+        const lastDate = addDaysToDate(firstDate, lastIndex - firstIndex);
+        const id = `time-off-${firstDate}`;
+        const changes = planTimeOff(
+          { timeOff: { kind, firstDate, lastDate, calendarId: 'work' }, events, timeZone },
+          { notesById: new Map(), createId: () => id },
+        );
+        return { ...changes.find((change) => change.record?.id === id).record, updatedAt: UPDATED_AT };
+      });
+  }
+
   function buildPersonalEvents(getPlan) {
     return dates.filter(getPlan).map((date) => {
       const fields = { calendarId: 'personal', typeId: 'personal', title: getPlan(date).title };
@@ -116,8 +148,10 @@ export function buildSampleBatches({ today, timeZone }) {
     alex: {
       calendars: [{ ...BUILT_IN_RECORDS.calendars[0], payRules: NURSE_PAY_RULES, updatedAt: UPDATED_AT }],
       eventTypes: HABIT_TYPES,
+      settings: { timeOffAllowanceDays: 20, updatedAt: UPDATED_AT },
       events: [
-        ...buildShifts((date) => NURSE_ROSTER[getRosterIndex(date)]),
+        ...buildShifts((date) => !isTimeOffDate(date) && NURSE_ROSTER[getRosterIndex(date)]),
+        ...NURSE_TIME_OFF.flatMap(buildTimeOff),
         ...buildPersonalEvents((date) => PLANS_BY_ROSTER_INDEX[getRosterIndex(date)]),
         ...HABIT_TYPES.flatMap(buildCheckIns),
       ],

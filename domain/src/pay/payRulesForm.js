@@ -9,12 +9,16 @@ import { fromMinorUnits, getCurrencyDigits, toMinorUnits } from './money.js';
 const DEFAULT_OVERTIME_HOURS = 40;
 const { shape } = payRulesSchema;
 
+/** Returns an amount as the user types it, without a symbol or group separators. */
+export function formatAmountInput(minorUnits, currency) {
+  return fromMinorUnits(minorUnits, currency).toFixed(getCurrencyDigits(currency));
+}
+
 /** `defaults` is `{ currency, overtimeWindowStartDate }`. `payRules` is `null` for a calendar without pay. */
 export function toPayFormValues(payRules, defaults) {
   const rules = payRules ?? payRulesSchema.parse({ ...defaults, hourlyRateMinorUnits: 0 });
   const { currency, overtimeThresholdMinutes } = rules;
-  const formatAmount = (minorUnits) =>
-    minorUnits === 0 ? '' : fromMinorUnits(minorUnits, currency).toFixed(getCurrencyDigits(currency));
+  const formatAmount = (minorUnits) => (minorUnits === 0 ? '' : formatAmountInput(minorUnits, currency));
   const overtimeHours = overtimeThresholdMinutes ? overtimeThresholdMinutes / 60 : DEFAULT_OVERTIME_HOURS;
   return {
     currency,

@@ -83,6 +83,8 @@ export function previewTimeOff(draft) {
     paidMinutes: sumBy(replacedShifts, getPaidMinutes),
     countsShiftDaysOnly,
     countedDayCount: listCountedDates(range, { countsShiftDaysOnly, replacedShifts }).length,
+    hasDaysWithoutShift:
+      new Set(replacedShifts.map(({ date }) => date)).size < countDaysBetween(range.startDate, range.endDate),
   };
 }
 

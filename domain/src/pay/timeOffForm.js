@@ -1,9 +1,11 @@
 // The values of the time off form are the `timeOff` of a draft; see timeOffChanges.js.
 import { z } from 'zod';
 
+import { createNumberInputSchema } from '../editing/inputSchemas.js';
 import { getNoteText } from '../events/notes.js';
 import { getOccurrenceSpan } from '../events/occurrenceChanges.js';
 import { createTextInputSchema, dateSchema, noteTextSchema } from '../records/fields.js';
+import { settingsSchema } from '../records/syncedSchemas.js';
 import { getOccurrenceKey } from '../recurrence/expandEvents.js';
 import { addDaysToDate, countDaysBetween } from '../time/dates.js';
 import { listShiftsInRange } from './shiftOccurrences.js';
@@ -24,6 +26,10 @@ export const timeOffFormSchema = z
     path: ['lastDate'],
     message: `must be 0 to ${MAX_TIME_OFF_DAYS - 1} days after firstDate`,
   });
+
+export const allowanceFormSchema = z.object({
+  timeOffAllowanceDays: createNumberInputSchema(settingsSchema.shape.timeOffAllowanceDays),
+});
 
 export function createTimeOffValues({ date, calendarId }) {
   return {

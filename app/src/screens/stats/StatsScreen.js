@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { useRecords } from '../../contexts/StoreContext.js';
 import { t } from '../../i18n/index.js';
+import { WorkCard } from '../pay/work/WorkCard.js';
 import { FocusedStoreProvider } from './FocusedStoreProvider.js';
 import { PeriodCard } from './PeriodCard.js';
 import { PoopCard } from './PoopCard.js';
@@ -50,6 +51,7 @@ function EnabledCards({ onPeriodCardLayout }) {
   }
   return (
     <>
+      {workType && <WorkCard eventType={workType} />}
       <TypeCards eventTypes={customTypes} />
       {periodType && (
         <View onLayout={onPeriodCardLayout}>
