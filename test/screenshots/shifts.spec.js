@@ -138,7 +138,7 @@ test('new rotation', async ({ openApp }) => {
   await captureScreen(page, 'shifts-rotation-dupont', '28-day cycle');
   await pressControls(page, '24/48', 'Replace');
   await captureScrolledScreen(page, 'shifts-rotation-preview', /a week on average/);
-  await pressControls(page, 'Day 1');
+  await pressControls(page, 'Day 1', 'Increase Days in a row');
   await captureScreen(page, 'shifts-rotation-day', 'Day off');
   await pressControls(page, 'Day off', 'Ends', 'Save');
   await captureScrolledScreen(page, 'shifts-rotation-error', 'Give at least one day a shift.');
@@ -156,6 +156,13 @@ test('stored rotation', async ({ openApp }) => {
   await captureScrolledScreen(page, 'shifts-rotation-edit-end', 'Delete rotation');
   await pressControls(page, 'Delete rotation');
   await captureScreen(page, 'shifts-rotation-delete-dialog', `Delete “${ROTATION_NAME}”?`);
+});
+
+test("a rotation's shift in the event editor", async ({ openApp }) => {
+  const page = await openApp({ records: ROTATION_RECORDS });
+
+  await pressControls(page, 'Tuesday 12 January', 'Day shift', 'Late', 'Save');
+  await captureScreen(page, 'shifts-rotation-scope-dialog', 'Save changes to');
 });
 
 test('swaps', async ({ openApp }) => {

@@ -45,13 +45,15 @@ export const editor = {
     title: 'Save changes to',
     occurrence: 'The repeat does not fall on the new date, so only this event can move there.',
     future: 'Earlier events stay as they are.',
-    rotation: '“Whole rotation” changes every shift like this one in “%{name}”, from this day on.',
+    rotation:
+      '“This and future events” changes only this day of the cycle. “Whole rotation” changes every shift like this one in “%{name}”. Earlier shifts stay.',
     series: 'A note can belong to this day alone, or to every time the event repeats.',
   },
   deleteScope: {
     title: 'Delete repeating event',
     future: 'Earlier events stay as they are.',
-    rotation: '“Whole rotation” ends “%{name}” from this day on. Earlier shifts stay.',
+    rotation:
+      '“This and future events” removes only this day of the cycle. “Whole rotation” ends “%{name}”. Earlier shifts stay.',
   },
   errors: {
     summary: 'Not saved yet. Check the field marked in red.',

@@ -10,14 +10,15 @@ import { useShiftText } from './useShiftText.js';
 
 const MAX_MARK_COUNT = 2;
 
-/** Selected shifts fill the whole day. Other shifts and time off are small badges under the number. */
+/** Selected shifts fill the whole day. Other shifts and time off are small badges, unless the day is flagged. */
 export function ShiftDay({ selectedShifts, existingOccurrences, templatesById, ...dayProps }) {
   const theme = useTheme();
   const { describeOccurrence } = useShiftText();
   const getAppearance = (occurrence) => getWorkAppearance(theme, occurrence, templatesById);
   const { backgroundColor, textColor } = selectedShifts.length > 0 ? getAppearance(selectedShifts[0]) : {};
   const markedShifts = selectedShifts.slice(0, MAX_MARK_COUNT);
-  const markedOccurrences = existingOccurrences.slice(0, MAX_MARK_COUNT - markedShifts.length);
+  const badgeCount = dayProps.isFlagged ? 0 : MAX_MARK_COUNT - markedShifts.length;
+  const markedOccurrences = existingOccurrences.slice(0, badgeCount);
   const hasSingleMark = markedShifts.length + markedOccurrences.length === 1;
 
   const description = [

@@ -1,3 +1,4 @@
+import { isRotationEnded } from '@daymoon/domain';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
@@ -9,6 +10,7 @@ import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { RowGroup, Section } from '../../components/Section.js';
 import { SPACING } from '../../constants/tokens.js';
+import { useClock } from '../../contexts/ClockContext.js';
 import { useRecords } from '../../contexts/StoreContext.js';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl.js';
 import { t } from '../../i18n/index.js';
@@ -25,7 +27,10 @@ const LINKS = [
 export function ShiftsScreen({ navigation }) {
   const { colors } = useTheme();
   const templates = useRecords('shiftTemplates');
-  const rotations = useRecords('rotations');
+  const { today } = useClock();
+  const rotations = [...useRecords('rotations')].sort(
+    (first, second) => isRotationEnded(first, today) - isRotationEnded(second, today),
+  );
   const refreshControl = useSyncRefreshControl();
 
   return (

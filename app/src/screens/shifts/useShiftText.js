@@ -9,14 +9,14 @@ export function useShiftText() {
   const { formatInterval, formatTimeRange } = useTimeFormat();
 
   function describeTemplate({ startTime, endTime, breakMinutes }) {
-    const breakText =
-      breakMinutes > 0 && t('shifts.breakDuration', { duration: formatDuration(breakMinutes) });
-    return joinDetails([formatTimeRange(startTime, endTime), breakText]);
+    const breakText = t('shifts.breakDuration', { duration: formatDuration(breakMinutes) });
+    const nonBreakingText = breakText.replaceAll(' ', '\u00A0');
+    return joinDetails([formatTimeRange(startTime, endTime), breakMinutes > 0 && nonBreakingText]);
   }
 
   function describeOccurrence(occurrence) {
     const { title, allDay } = occurrence.event;
-    return allDay ? title : `${title} ${formatInterval(occurrence)}`;
+    return joinDetails([title, !allDay && formatInterval(occurrence)]);
   }
 
   function describeDatedOccurrence(occurrence) {

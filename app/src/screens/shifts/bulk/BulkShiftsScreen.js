@@ -8,6 +8,7 @@ import {
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState } from 'react';
 
+import { AddRow } from '../../../components/AddRow.js';
 import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
 import { EmptyState } from '../../../components/EmptyState.js';
@@ -29,8 +30,11 @@ import { useAssignments } from './useAssignments.js';
 
 export function BulkShiftsScreen({ navigation, route }) {
   const templates = useRecords('shiftTemplates');
-  if (templates.length > 0)
-    return <BulkShiftsForm templates={templates} initialMonth={route.params?.month} />;
+  if (templates.length > 0) {
+    return (
+      <BulkShiftsForm navigation={navigation} templates={templates} initialMonth={route.params?.month} />
+    );
+  }
 
   return (
     <Screen header={<ScreenHeader title={t('shifts.addShifts')} exit="close" />}>
@@ -48,7 +52,7 @@ export function BulkShiftsScreen({ navigation, route }) {
   );
 }
 
-function BulkShiftsForm({ templates, initialMonth }) {
+function BulkShiftsForm({ navigation, templates, initialMonth }) {
   const store = useStore();
   const snapshot = useSnapshot('events');
   const commit = useCommit();
@@ -123,6 +127,14 @@ function BulkShiftsForm({ templates, initialMonth }) {
         />
       </Card>
       <ConflictNotice conflicts={conflicts} resolution={resolution} onChangeResolution={setResolution} />
+      <Card>
+        <AddRow
+          icon="autorenew"
+          title={t('shifts.rotation.new')}
+          subtitle={t('shifts.tab.noRotations')}
+          onPress={() => navigation.replace('RotationEditor')}
+        />
+      </Card>
     </Screen>
   );
 }

@@ -15,6 +15,9 @@ function describePreview({ selectedShifts, shifts, conflicts, paidMinutes }, res
       details: t('shifts.bulk.noSelectionHint', { count: MAX_BULK_DAYS }),
     };
   }
+  if (shifts.length === 0) {
+    return { title: t('shifts.bulk.allSkipped'), details: t('shifts.bulk.allSkippedHint') };
+  }
   const conflictText =
     resolution === 'skip'
       ? t('shifts.bulk.skippedCount', { count: conflicts.length })

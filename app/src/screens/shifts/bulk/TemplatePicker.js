@@ -98,10 +98,10 @@ function TemplateCard({ template, isSelected, onPress }) {
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginHorizontal: -SPACING.lg, marginVertical: -SPACING.xs },
-  content: { paddingHorizontal: SPACING.md },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.md },
   pressed: { opacity: PRESSED_OPACITY },
-  selectionRing: { padding: 2, borderWidth: 2, borderRadius: RADIUS.card },
-  card: { minWidth: 92, maxWidth: 176, padding: SPACING.sm, borderRadius: RADIUS.field },
+  selectionRing: { flexGrow: 1, maxWidth: 184, padding: 2, borderWidth: 2, borderRadius: RADIUS.card },
+  card: { minWidth: 92, padding: SPACING.sm, borderRadius: RADIUS.field },
   icons: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: 2 },
   createButton: {
     width: MIN_TOUCH_SIZE,

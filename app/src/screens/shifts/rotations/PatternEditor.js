@@ -1,58 +1,42 @@
-import {
-  addDaysToDate,
-  getRotationPattern,
-  MAX_ROTATION_LENGTH_DAYS,
-  MIN_ROTATION_LENGTH_DAYS,
-} from '@daymoon/domain';
+import { getRotationPattern, MAX_ROTATION_LENGTH_DAYS, MIN_ROTATION_LENGTH_DAYS } from '@daymoon/domain';
+import { daysInWeek } from 'date-fns/constants';
 import { selectionAsync } from 'expo-haptics';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { useTheme } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 
-import { AddRow } from '../../../components/AddRow.js';
+import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
 import { FieldError } from '../../../components/FieldError.js';
-import { IconTile } from '../../../components/IconTile.js';
 import { ListRow } from '../../../components/ListRow.js';
-import { OptionRow } from '../../../components/OptionRow.js';
-import { Sheet } from '../../../components/Sheet.js';
+import { SecondaryText } from '../../../components/SecondaryText.js';
 import { Stepper } from '../../../components/Stepper.js';
 import { SPACING } from '../../../constants/tokens.js';
-import { useClock } from '../../../contexts/ClockContext.js';
-import { formatShortDate, joinDetails } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
-import { TemplateRow } from '../templates/TemplateRow.js';
-import { useTemplateCreation } from '../templates/useTemplateCreation.js';
-import { PatternGrid } from './PatternGrid.js';
+import { PatternDaySheet } from './PatternDaySheet.js';
+import { describePattern, PatternGrid } from './PatternGrid.js';
 
 /** Edits the length and the days of `rotation`. `onChange` receives the new `shiftTemplateIds`. */
 export function PatternEditor({ rotation, templates, error, onChange }) {
-  const { colors } = useTheme();
-  const { today } = useClock();
-  const openTemplateEditor = useTemplateCreation();
-  const [dayIndex, setDayIndex] = useState(0);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { shiftTemplateIds, firstDate, calendarId } = rotation;
+  const [selection, setSelection] = useState({ index: 0, dayCount: 1 });
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { shiftTemplateIds } = rotation;
   const pattern = getRotationPattern(shiftTemplateIds, templates);
+  const nextWeekCount = Math.floor(pattern.length / daysInWeek) + 1;
 
   function changeLength(length) {
     onChange(Array.from({ length }, (_, index) => shiftTemplateIds[index] ?? null));
   }
 
   function openDay(index) {
-    setDayIndex(index);
-    setIsSheetOpen(true);
+    setSelection({ index, dayCount: 1 });
+    setIsSheetVisible(true);
   }
 
   function assignTemplateId(templateId) {
+    const { index, dayCount } = selection;
     selectionAsync();
-    setIsSheetOpen(false);
-    onChange(shiftTemplateIds.map((currentId, index) => (index === dayIndex ? templateId : currentId)));
-  }
-
-  function assignNewTemplate() {
-    setIsSheetOpen(false);
-    openTemplateEditor(({ id }) => assignTemplateId(id));
+    setIsSheetVisible(false);
+    onChange([...shiftTemplateIds].fill(templateId, index, index + dayCount));
   }
 
   return (
@@ -70,35 +54,37 @@ export function PatternEditor({ rotation, templates, error, onChange }) {
         />
       </ListRow>
       <PatternGrid pattern={pattern} onPressDay={openDay} />
+      <View style={styles.footer}>
+        <SecondaryText numberOfLines={3} style={styles.summary}>
+          {describePattern(pattern)}
+        </SecondaryText>
+        {pattern.length < MAX_ROTATION_LENGTH_DAYS && (
+          <Button
+            mode="text"
+            onPress={() => changeLength(nextWeekCount * daysInWeek)}
+            style={styles.weekButton}
+          >
+            {t('shifts.rotation.extend', { count: nextWeekCount })}
+          </Button>
+        )}
+      </View>
       <FieldError message={error} style={styles.error} />
-      <Sheet
-        isVisible={isSheetOpen}
-        title={joinDetails([
-          t('shifts.rotation.dayTitle', { number: dayIndex + 1 }),
-          formatShortDate(addDaysToDate(firstDate, dayIndex), today),
-        ])}
-        isPadded={false}
-        onClose={() => setIsSheetOpen(false)}
-      >
-        <OptionRow
-          left={<IconTile icon="home-outline" color={colors.onSurfaceVariant} />}
-          title={t('shifts.rotation.dayOff')}
-          isSelected={!pattern[dayIndex]}
-          onPress={() => assignTemplateId(null)}
-        />
-        {templates.map((template) => (
-          <TemplateRow
-            key={template.id}
-            template={template}
-            calendarId={calendarId}
-            isSelected={template === pattern[dayIndex]}
-            onPress={() => assignTemplateId(template.id)}
-          />
-        ))}
-        <AddRow title={t('shifts.template.new')} onPress={assignNewTemplate} />
-      </Sheet>
+      <PatternDaySheet
+        isVisible={isSheetVisible}
+        rotation={rotation}
+        templates={templates}
+        selection={selection}
+        onChangeSelection={setSelection}
+        onSelect={assignTemplateId}
+        onClose={() => setIsSheetVisible(false)}
+      />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ error: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md } });
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.lg },
+  summary: { flex: 1, marginVertical: SPACING.sm },
+  weekButton: { marginRight: -SPACING.md },
+  error: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
+});

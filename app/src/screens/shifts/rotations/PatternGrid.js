@@ -1,7 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
-import { SecondaryText } from '../../../components/SecondaryText.js';
 import {
   GRID_MAX_FONT_SCALE,
   MIN_TOUCH_SIZE,
@@ -15,8 +14,12 @@ import { getTemplateAppearance } from '../appearance.js';
 
 const CELL_PADDING = 2;
 
+function getDayLabel(template) {
+  return template?.label ?? t('shifts.rotation.off');
+}
+
 /** Returns "2 × Day · 2 × Night · 4 off". */
-function describePattern(pattern) {
+export function describePattern(pattern) {
   const countDays = (template) => pattern.filter((dayTemplate) => dayTemplate === template).length;
   const templateTexts = [...new Set(pattern.filter(Boolean))].map((template) =>
     t('shifts.rotation.templateDayCount', { count: countDays(template), label: template.label }),
@@ -33,7 +36,12 @@ export function PatternGrid({ pattern, onPressDay }) {
 
   if (!onPressDay) {
     return (
-      <View accessible role="img" aria-label={describePattern(pattern)} style={styles.grid}>
+      <View
+        accessible
+        role="img"
+        aria-label={describePattern(pattern)}
+        style={[styles.grid, styles.staticGrid]}
+      >
         {pattern.map((template, index) => (
           <View key={index} style={cellStyle}>
             <PatternDay template={template} />
@@ -49,36 +57,34 @@ export function PatternGrid({ pattern, onPressDay }) {
         <Pressable
           key={index}
           role="button"
-          aria-label={`${t('shifts.rotation.dayTitle', { number: index + 1 })}, ${template?.label ?? t('shifts.rotation.off')}`}
+          aria-label={`${t('shifts.rotation.dayTitle', { number: index + 1 })}, ${getDayLabel(template)}`}
           onPress={() => onPressDay(index)}
           style={({ pressed }) => [cellStyle, pressed && styles.pressed]}
         >
-          <PatternDay template={template} style={styles.pressableDay} />
+          <PatternDay template={template} hasLabel />
         </Pressable>
       ))}
-      <SecondaryText numberOfLines={3} style={styles.summary}>
-        {describePattern(pattern)}
-      </SecondaryText>
     </View>
   );
 }
 
-function PatternDay({ template, style }) {
+function PatternDay({ template, hasLabel = false }) {
   const theme = useTheme();
-  const { surfaceVariant, onSurfaceVariant } = theme.colors;
-  const appearance = template && getTemplateAppearance(theme, template);
+  const { icon, backgroundColor, textColor } = template
+    ? getTemplateAppearance(theme, template)
+    : { backgroundColor: theme.colors.surfaceVariant, textColor: theme.colors.onSurfaceVariant };
 
   return (
-    <View style={[styles.day, { backgroundColor: appearance?.backgroundColor ?? surfaceVariant }, style]}>
-      {appearance ? (
-        <Icon source={appearance.icon} size={16} color={appearance.textColor} />
-      ) : (
+    <View style={[styles.day, hasLabel && styles.labelledDay, { backgroundColor }]}>
+      {icon && <Icon source={icon} size={16} color={textColor} />}
+      {(hasLabel || !template) && (
         <Text
-          variant="labelMedium"
+          variant={template ? 'labelSmall' : 'labelMedium'}
+          numberOfLines={1}
           maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
-          style={{ color: onSurfaceVariant }}
+          style={[template && styles.templateLabel, { color: textColor }]}
         >
-          {t('shifts.rotation.off')}
+          {getDayLabel(template)}
         </Text>
       )}
     </View>
@@ -90,11 +96,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     marginHorizontal: SPACING.lg - CELL_PADDING,
-    marginBottom: SPACING.md,
   },
+  staticGrid: { marginBottom: SPACING.md },
   cell: { padding: CELL_PADDING },
   pressed: { opacity: PRESSED_OPACITY },
   day: { height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.badge },
-  pressableDay: { height: MIN_TOUCH_SIZE },
-  summary: { width: '100%', marginTop: SPACING.sm, paddingHorizontal: CELL_PADDING },
+  labelledDay: { height: MIN_TOUCH_SIZE },
+  templateLabel: { fontSize: 10, letterSpacing: -0.3, paddingHorizontal: 1 },
 });

@@ -16,6 +16,7 @@ import { EditorScreen } from '../../../components/EditorScreen.js';
 import { MissingRecordScreen } from '../../../components/MissingRecordScreen.js';
 import { RowGroup } from '../../../components/Section.js';
 import { FormTextField } from '../../../components/TextField.js';
+import { useFeedback } from '../../../contexts/FeedbackContext.js';
 import { useRecord } from '../../../contexts/StoreContext.js';
 import { useEditorCompletion } from '../../../hooks/useEditorCompletion.js';
 import { t } from '../../../i18n/index.js';
@@ -32,6 +33,7 @@ export function RotationEditorScreen({ route }) {
   const previousRotation = useRecord('rotations', rotationId);
   const { form, draft, newTemplates, setField, applyPreset } = useRotationForm(previousRotation);
   const { saveRotation, deleteRotation } = useRotationActions();
+  const { showSnackbar } = useFeedback();
   const [month, setMonth] = useState(getMonth(getChangeDate(draft)));
   const [resolution, setResolution] = useState('skip');
   const { errors, isDirty } = form.formState;
@@ -55,12 +57,21 @@ export function RotationEditorScreen({ route }) {
     return finishEditing(() => saveRotation(namedDraft, newTemplates), exitAction);
   }
 
+  /** The invalid field can be outside the viewport. */
+  function reportInvalidForm() {
+    showSnackbar({ message: t('editor.errors.summary') });
+  }
+
   if (isMissing && !isFinishing) {
     return <MissingRecordScreen screenTitle={title} title={t('shifts.rotation.missing')} />;
   }
 
   return (
-    <EditorScreen title={title} isSaveDisabled={isFinishing} onSave={form.handleSubmit(submitRotation)}>
+    <EditorScreen
+      title={title}
+      isSaveDisabled={isFinishing}
+      onSave={form.handleSubmit(submitRotation, reportInvalidForm)}
+    >
       <ChipGroup isScrollable>
         {ROTATION_PRESET_IDS.map((presetId) => (
           <Chip
