@@ -18,14 +18,18 @@ function countEntries(occurrences) {
  */
 export function getTypeStats(events, eventType, { today, nowMs, timeZone }) {
   const { startDate, endDate } = getRecentRange(today);
+  const typeEvents = events.filter(({ typeId }) => typeId === eventType.id);
+  // Most events of a habit are old check-ins, whose dates need no expansion or zone conversion.
+  const isOldAllDayEvent = ({ allDay, recurrence, end }) => allDay && !recurrence && end <= startDate;
   const occurrences = expandEvents(
-    events.filter(({ typeId }) => typeId === eventType.id),
+    typeEvents.filter((event) => !isOldAllDayEvent(event)),
     getWindow({ startDate: MIN_DATE, endDate }, timeZone),
   ).filter(({ date, startMs }) => startMs <= nowMs && date <= today);
   const recentOccurrences = occurrences.filter((occurrence) => getEntryEndDate(occurrence) > startDate);
-  const dates = occurrences
-    .flatMap((occurrence) => listDates(occurrence.date, getEntryEndDate(occurrence)))
-    .filter((date) => date <= today);
+  const dates = [
+    ...typeEvents.filter(isOldAllDayEvent).flatMap(({ start, end }) => listDates(start, end)),
+    ...occurrences.flatMap((occurrence) => listDates(occurrence.date, getEntryEndDate(occurrence))),
+  ].filter((date) => date <= today);
   const recentDates = new Set(dates.filter((date) => date >= startDate));
 
   return {

@@ -71,6 +71,15 @@ test('the 30-day count starts 29 days before today', () => {
   assert.equal(getGymStats([buildCheckIn('2026-12-09'), buildCheckIn('2026-12-10')]).recentCount, 1);
 });
 
+test('a streak continues across the start of the last 30 days', () => {
+  const events = [
+    buildGymEvent({ date: '2026-12-08', allDay: true, dayCount: 2 }),
+    buildCheckIn('2026-12-10'),
+  ];
+
+  assert.equal(getGymStats(events).longestDays, 3);
+});
+
 test('two events on one date count twice', () => {
   assert.equal(getGymStats([buildGymEvent(), buildGymEvent()]).recentCount, 2);
 });
