@@ -1,0 +1,101 @@
+import { getControl, pressControls, registerUniqueAccount, test } from '../browser/fixtures.js';
+import { buildEvent } from '../support/records.js';
+import { createAcceptedShares } from '../support/shares.js';
+import { buildBuiltInTypes } from '../support/trackingRecords.js';
+import { CROWDED_RECORDS } from './calendarRecords.js';
+import { captureScreen, captureScrolledScreen } from './captureScreen.js';
+import { LONG_NAME, MANY_CATEGORIES } from './trackingRecords.js';
+
+test('new shift', async ({ openApp }) => {
+  const account = await registerUniqueAccount('Alex');
+  await createAcceptedShares(account, await registerUniqueAccount('Sam'));
+  const page = await openApp({ account });
+
+  await pressControls(page, 'Add event');
+  await captureScreen(page, 'editor-new', 'New event');
+  await pressControls(page, 'Work', 'Night');
+  await captureScreen(page, 'editor-shift', 'Next day');
+  await captureScrolledScreen(page, 'editor-shift-end', 'Never shared');
+  await pressControls(page, 'Calendar');
+  await captureScreen(page, 'editor-calendar-sheet', 'Habits');
+  await pressControls(page, 'Close');
+  await page.getByText('Habits').waitFor({ state: 'hidden' });
+  await pressControls(page, 'All day');
+  await captureScrolledScreen(page, 'editor-all-day', 'adds no hours');
+  await pressControls(page, 'Close');
+  await captureScreen(page, 'editor-discard-dialog', 'Discard your changes?');
+});
+
+test('repeat', async ({ openApp }) => {
+  const page = await openApp();
+
+  await pressControls(page, 'Add event', 'Repeat');
+  await captureScreen(page, 'editor-repeat-never', 'Does not repeat');
+  await pressControls(page, 'Weekly', 'Monday', 'Wednesday', 'Until');
+  await captureScreen(page, 'editor-repeat-weekly', 'Last day');
+  await pressControls(page, 'Monthly', 'Count');
+  await captureScreen(page, 'editor-repeat-monthly', 'Stop after');
+  await getControl(page, 'Every').fill('0');
+  await captureScreen(page, 'editor-repeat-invalid', 'from 1 to 366');
+  await getControl(page, 'Every').fill('2');
+  await pressControls(page, 'Done');
+  await captureScreen(page, 'editor-repeat-summary', 'Every 2 months');
+});
+
+test('stored events', async ({ openApp }) => {
+  const events = [
+    buildEvent({ title: 'Swimming lesson', date: '2027-01-01', recurrence: 'FREQ=WEEKLY' }),
+    buildEvent({ title: 'Call Mum', startTime: '15:30', endTime: '16:30', tz: 'Europe/London' }),
+  ];
+  const page = await openApp({ records: { events } });
+
+  await pressControls(page, 'Friday 8 January', 'Call Mum');
+  await captureScreen(page, 'editor-other-zone', 'Times are in London time');
+  await pressControls(page, 'Delete event');
+  await captureScreen(page, 'editor-delete-dialog', 'Delete “Call Mum”?');
+  await pressControls(page, 'Cancel', 'Close', 'Swimming lesson');
+  await captureScreen(page, 'editor-series', 'Overlaps another event');
+  await pressControls(page, 'Delete event');
+  await captureScreen(page, 'editor-delete-scope', 'Delete repeating event');
+  await pressControls(page, 'Cancel');
+  await getControl(page, 'Title').fill('Diving lesson');
+  await pressControls(page, 'Save');
+  await captureScreen(page, 'editor-save-scope', 'Save changes to');
+});
+
+test('invalid input and a failed save', async ({ openApp }) => {
+  const page = await openApp();
+
+  await pressControls(page, 'Add event');
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('The storage quota is exceeded');
+    };
+  });
+  await pressControls(page, 'Save');
+  await captureScreen(page, 'editor-save-failed', 'Could not save');
+  await getControl(page, 'Title').fill(LONG_NAME.repeat(2));
+  await getControl(page, 'End time').fill('08:00');
+  await pressControls(page, 'Save');
+  await captureScreen(page, 'editor-invalid', 'Not saved yet');
+});
+
+test('every type disabled', async ({ openApp }) => {
+  const page = await openApp({ records: { eventTypes: buildBuiltInTypes(['work', 'personal']) } });
+  await pressControls(page, 'Add event');
+  await captureScreen(page, 'editor-no-types', 'Every event type is switched off');
+});
+
+test('very long text and very many items', async ({ openApp }) => {
+  const { eventTypes, calendars } = MANY_CATEGORIES;
+  const page = await openApp({ records: { events: CROWDED_RECORDS.events, eventTypes, calendars } });
+
+  await pressControls(page, 'Add event', LONG_NAME, 'All day', 'Calendar');
+  await captureScreen(page, 'editor-long-calendars', 'Habits');
+  await pressControls(page, LONG_NAME);
+  await getControl(page, 'Private note').fill(`${LONG_NAME}. `.repeat(12));
+  await getControl(page, 'Title').fill(LONG_NAME);
+  await pressControls(page, 'Save', 'Friday 8 January', /^Evening class.*, All day/);
+  await captureScreen(page, 'editor-long', 'Edit event');
+  await captureScrolledScreen(page, 'editor-long-end', 'Never shared');
+});
