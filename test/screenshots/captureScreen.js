@@ -18,7 +18,11 @@ export async function captureScreen(page, name, expectedText) {
 
 /** Scrolls `expectedText` to the middle of the screen first. */
 export async function captureScrolledScreen(page, name, expectedText) {
-  const text = page.getByText(expectedText).filter({ visible: true }).last();
+  const text = page
+    .getByText(expectedText)
+    .and(page.locator(':not([aria-hidden="true"] *)'))
+    .filter({ visible: true })
+    .last();
   await text.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await captureScreen(page, name, expectedText);
 }

@@ -32,6 +32,16 @@ test('stored type', async ({ openApp }) => {
   await captureScreen(page, 'categories-type-delete', 'Move and delete');
 });
 
+test('new calendar', async ({ openApp }) => {
+  const page = await openTypesAndCalendars(openApp);
+  await pressControls(page, 'Add a calendar', 'Default calendar');
+  await getControl(page, 'Name').fill('Family');
+
+  await captureScreen(page, 'categories-calendar-new', 'New calendar');
+  await pressControls(page, 'Save', 'Family');
+  await captureScreen(page, 'categories-calendar-default', 'make another calendar the default');
+});
+
 test('shared calendar', async ({ openApp }) => {
   const account = await registerUniqueAccount('Alex');
   await createAcceptedShares(account, await registerUniqueAccount('Sam'));

@@ -1,6 +1,8 @@
 import { getControl, pressControls, registerUniqueAccount, test } from '../browser/fixtures.js';
+import { buildPaidCalendar } from '../support/pay.js';
 import { buildEvent } from '../support/records.js';
 import { createAcceptedShares } from '../support/shares.js';
+import { buildRotationRecords } from '../support/shifts.js';
 import { buildBuiltInTypes } from '../support/trackingRecords.js';
 import { CROWDED_RECORDS } from './calendarRecords.js';
 import { captureScreen, captureScrolledScreen } from './captureScreen.js';
@@ -61,6 +63,36 @@ test('stored events', async ({ openApp }) => {
   await getControl(page, 'Title').fill('Diving lesson');
   await pressControls(page, 'Save');
   await captureScreen(page, 'editor-save-scope', 'Save changes to');
+});
+
+test('shift of a rotation', async ({ openApp }) => {
+  const records = { ...buildRotationRecords({ firstDate: '2027-01-08' }), calendars: [buildPaidCalendar()] };
+  const page = await openApp({ records });
+
+  await pressControls(page, 'Friday 8 January', 'Day shift');
+  await getControl(page, 'Private note').fill('Covering ward 4');
+  await captureScrolledScreen(page, 'editor-pay-multiplier', 'Pay multiplier');
+  await pressControls(page, 'Save');
+  await captureScreen(page, 'editor-note-scope', 'Every repeat');
+  await pressControls(page, 'Cancel', 'Late', 'Save');
+  await captureScreen(page, 'editor-rotation-save-scope', 'Whole rotation');
+  await pressControls(page, 'Whole rotation', 'Late shift', 'Delete event');
+  await captureScreen(page, 'editor-rotation-delete-scope', 'Earlier shifts stay');
+});
+
+test('a rule that the form cannot express', async ({ openApp }) => {
+  const events = [buildEvent({ recurrence: 'FREQ=MONTHLY;BYMONTHDAY=8,-1' })];
+  const page = await openApp({ records: { events } });
+
+  await pressControls(page, 'Friday 8 January', 'Dentist', 'Repeat');
+  await captureScreen(page, 'editor-repeat-custom', 'This pattern stays as it is');
+});
+
+test('an event that is deleted while it is edited', async ({ openApp }) => {
+  const page = await openApp();
+  await pressControls(page, 'Friday 8 January', 'Add Day shift', 'Day shift');
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await captureScreen(page, 'editor-missing', 'This event is no longer here');
 });
 
 test('invalid input and a failed save', async ({ openApp }) => {

@@ -1,5 +1,5 @@
 import { getControl, pressControls, test } from '../browser/fixtures.js';
-import { buildPeriods } from '../support/trackingRecords.js';
+import { buildPeriods, buildPoopLog } from '../support/trackingRecords.js';
 import { captureScreen, captureScrolledScreen } from './captureScreen.js';
 import { CROWDED_TRACKING_RECORDS, TRACKING_RECORDS } from './trackingRecords.js';
 
@@ -56,7 +56,14 @@ test('poop log', async ({ openApp }) => {
   await captureScreen(page, 'tracking-poop', 'Bristol scale');
   await pressControls(page, 'Period');
   await captureScreen(page, 'tracking-discard-dialog', 'Discard this Poop entry?');
-  await pressControls(page, 'Keep editing', 'Save', /^Poop, 07:40/, 'Delete entry');
+});
+
+test('poop log from another time zone', async ({ openApp }) => {
+  const page = await openToday(openApp, { poopLogs: [buildPoopLog({ tz: 'America/Los_Angeles' })] });
+
+  await pressControls(page, 'Poop');
+  await captureScreen(page, 'tracking-poop-other-zone', 'Los Angeles');
+  await pressControls(page, 'Delete entry');
   await captureScreen(page, 'tracking-delete-dialog', 'Delete this entry?');
 });
 

@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   },
   contentBeforeControls: { paddingRight: SPACING.xs },
   texts: { flex: 1 },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  value: { maxWidth: '40%', textAlign: 'right' },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',

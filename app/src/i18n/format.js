@@ -36,6 +36,11 @@ export function formatCount(count) {
   return count.toLocaleString('en');
 }
 
+/** Returns "Los Angeles" for `America/Los_Angeles`. */
+export function formatTimeZone(timeZone) {
+  return timeZone.split('/').at(-1).replaceAll('_', ' ');
+}
+
 /** Returns "a, b and c". */
 export function formatList(items) {
   if (items.length <= 1) return items.join('');

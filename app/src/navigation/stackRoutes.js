@@ -8,7 +8,6 @@ import { searchRoutes } from '../screens/search/routes.js';
 import { settingsRoutes } from '../screens/settings/routes.js';
 import { sharingRoutes } from '../screens/sharing/routes.js';
 import { shiftsRoutes } from '../screens/shifts/routes.js';
-import { statsRoutes } from '../screens/stats/routes.js';
 import { trackingRoutes } from '../screens/tracking/routes.js';
 
 /** The screens that open above the tabs, by route name. */
@@ -23,6 +22,5 @@ export const STACK_ROUTES = {
   ...settingsRoutes,
   ...sharingRoutes,
   ...shiftsRoutes,
-  ...statsRoutes,
   ...trackingRoutes,
 };

@@ -34,6 +34,7 @@ export const common = {
     discard: 'Discard',
     keepEditing: 'Keep editing',
   },
+  dayCount: { one: '1 day', other: '%{count} days' },
   duration: { hours: '%{hours} h', minutes: '%{minutes} min', hoursAndMinutes: '%{hours} h %{minutes} min' },
   note: {
     label: 'Private note',

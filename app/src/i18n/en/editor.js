@@ -11,7 +11,6 @@ export const editor = {
   endDate: 'End date',
   endTime: 'End time',
   nextDay: 'Next day',
-  dayCount: { one: '1 day', other: '%{count} days' },
   otherZone: { title: 'Times are in %{zone} time', message: 'Your time: %{date}, %{times}' },
   overlap: {
     title: { one: 'Overlaps another event', other: 'Overlaps %{count} events' },

@@ -1,5 +1,4 @@
 export const tracking = {
-  dayCount: { one: '1 day', other: '%{count} days' },
   entry: {
     newTitle: 'New entry',
     editTitle: 'Edit entry',
@@ -57,6 +56,7 @@ export const tracking = {
     addHint: 'Enter all its days at once',
     question: 'When was it?',
     instruction: 'Tap its first and last day.',
+    lastDayInstruction: 'Now tap its last day.',
     range: '%{firstDate} – %{lastDate}',
     tooLong: 'Choose at most %{maxDays} days. Add each period on its own.',
     logged: 'period logged',

@@ -12,7 +12,7 @@ import { Notice } from '../../components/Notice.js';
 import { useClock } from '../../contexts/ClockContext.js';
 import { useStore } from '../../contexts/StoreContext.js';
 import { useTimeFormat } from '../../hooks/useTimeFormat.js';
-import { formatShortDate, joinDetails } from '../../i18n/format.js';
+import { formatShortDate, formatTimeZone, joinDetails } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { listOccurrences } from '../../services/store/selectors.js';
 
@@ -30,7 +30,7 @@ export function TimeZoneNotice({ span }) {
     <Notice
       severity="info"
       icon="earth"
-      title={t('editor.otherZone.title', { zone: span.tz.split('/').at(-1).replaceAll('_', ' ') })}
+      title={t('editor.otherZone.title', { zone: formatTimeZone(span.tz) })}
       message={
         !findSpanErrorCode(span) && t('editor.otherZone.message', { date, times: formatInterval(interval) })
       }

@@ -1,10 +1,17 @@
-import { createDuplicateDraft, createNewDraft, createOccurrenceDraft, findOccurrence } from '@daymoon/domain';
+import {
+  createDuplicateDraft,
+  createNewDraft,
+  createOccurrenceDraft,
+  findOccurrence,
+  PERIOD_TYPE_ID,
+} from '@daymoon/domain';
 import { useState } from 'react';
 
 import { MissingRecordScreen } from '../../components/MissingRecordScreen.js';
 import { useClock, useNowMs } from '../../contexts/ClockContext.js';
 import { useStore } from '../../contexts/StoreContext.js';
 import { t } from '../../i18n/index.js';
+import { PeriodLogEditor } from '../tracking/PeriodLogEditor.js';
 import { PoopLogEditor } from '../tracking/PoopLogEditor.js';
 import { NewEventEditor } from './NewEventEditor.js';
 import { StoredEventEditor } from './StoredEventEditor.js';
@@ -26,6 +33,7 @@ function createInitialDraft(params, store, { nowMs, timeZone }) {
 /**
  * The route's params are `{ date, startTime?, endTime?, typeId? }` for a new entry,
  * `{ eventId, date, isDuplicate? }` for an occurrence, or `{ date, poopLogId }` for a poop log.
+ * The Period type opens the log of `date` if there is one.
  */
 export function EventEditorScreen({ route: { params } }) {
   const { eventId, date, typeId, poopLogId, isDuplicate } = params;
@@ -33,7 +41,9 @@ export function EventEditorScreen({ route: { params } }) {
   const { timeZone } = useClock();
   const nowMs = useNowMs();
   const [initialDraft] = useState(() => createInitialDraft(params, store, { nowMs, timeZone }));
+  const [hasPeriodLog] = useState(() => store.getRecord('periodLogs', date) !== undefined);
 
+  if (typeId === PERIOD_TYPE_ID && hasPeriodLog) return <PeriodLogEditor date={date} />;
   if (poopLogId) return <PoopLogEditor date={date} poopLogId={poopLogId} />;
   if (!initialDraft)
     return (

@@ -26,7 +26,7 @@ import { RepeatRow } from './RepeatRow.js';
 
 function describeLength(span) {
   const dayCount = countDaysBetween(span.startDate, span.endDate);
-  if (span.allDay) return t('editor.dayCount', { count: dayCount });
+  if (span.allDay) return t('common.dayCount', { count: dayCount });
   return dayCount > 0 ? t('editor.nextDay') : formatDuration(getDurationMinutes(getSpanOccurrence(span)));
 }
 

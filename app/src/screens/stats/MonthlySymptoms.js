@@ -60,7 +60,7 @@ function DayCountBars({ counts, formatName, color }) {
     <BarRow
       key={name}
       label={formatName(name)}
-      value={t('tracking.dayCount', { count: dayCount })}
+      value={t('common.dayCount', { count: dayCount })}
       bars={[{ fraction: dayCount / counts[0].dayCount, color }]}
     />
   ));

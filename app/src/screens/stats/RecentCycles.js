@@ -34,7 +34,7 @@ export function RecentCycles({ cycles, color, onAddPeriod }) {
             key={startDate}
             label={formatWithOptionalYear(startDate, 'shortDayMonth', today)}
             caption={isOutlier && t('stats.period.notAveraged')}
-            value={t('tracking.dayCount', { count: cycleDays })}
+            value={t('common.dayCount', { count: cycleDays })}
             description={t('stats.period.periodLength', { periodDays })}
             bars={[
               {

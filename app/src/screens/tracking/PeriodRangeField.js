@@ -58,7 +58,11 @@ export function PeriodRangeField({ control }) {
 
   return (
     <>
-      <RangeNotice range={range} isInvalid={fieldState.invalid} />
+      <Notice
+        severity={fieldState.invalid ? 'error' : 'info'}
+        icon={fieldState.invalid ? undefined : 'calendar-range'}
+        {...describeRange(range, fieldState.invalid, today)}
+      />
       <Card>
         <MiniMonth month={month} onChangeMonth={setMonth} renderDay={renderDay} />
       </Card>
@@ -66,27 +70,17 @@ export function PeriodRangeField({ control }) {
   );
 }
 
-function formatRange(range, today) {
+function describeRange(range, isInvalid, today) {
+  if (!range)
+    return { title: t('tracking.pastPeriod.question'), message: t('tracking.pastPeriod.instruction') };
   const firstDate = formatShortDate(range.firstDate, today);
   const lastDate = formatShortDate(range.lastDate, today);
-  return joinDetails([
-    firstDate === lastDate ? firstDate : t('tracking.pastPeriod.range', { firstDate, lastDate }),
-    t('tracking.dayCount', { count: listPeriodRangeDates(range).length }),
-  ]);
-}
-
-function RangeNotice({ range, isInvalid }) {
-  const { today } = useClock();
-  return (
-    <Notice
-      severity={isInvalid ? 'error' : 'info'}
-      icon={isInvalid ? undefined : 'calendar-range'}
-      title={range ? formatRange(range, today) : t('tracking.pastPeriod.question')}
-      message={
-        range && isInvalid
-          ? t('tracking.pastPeriod.tooLong', { maxDays: MAX_PERIOD_RANGE_DAYS })
-          : t('tracking.pastPeriod.instruction')
-      }
-    />
-  );
+  if (firstDate === lastDate)
+    return { title: firstDate, message: t('tracking.pastPeriod.lastDayInstruction') };
+  return {
+    title: t('tracking.pastPeriod.range', { firstDate, lastDate }),
+    message: isInvalid
+      ? t('tracking.pastPeriod.tooLong', { maxDays: MAX_PERIOD_RANGE_DAYS })
+      : t('common.dayCount', { count: listPeriodRangeDates(range).length }),
+  };
 }

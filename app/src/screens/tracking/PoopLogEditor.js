@@ -17,6 +17,7 @@ import { RowGroup } from '../../components/Section.js';
 import { useClock, useNowMs } from '../../contexts/ClockContext.js';
 import { useStore } from '../../contexts/StoreContext.js';
 import { useCommit } from '../../hooks/useCommit.js';
+import { formatTimeZone } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { BristolField } from './BristolField.js';
 import { FutureDateNotice } from './FutureDateNotice.js';
@@ -70,7 +71,7 @@ export function PoopLogEditor({ date, poopLogId, ...screenProps }) {
         <Notice
           severity="info"
           icon="earth"
-          message={t('tracking.poop.otherZone', { timeZone: storedLog.tz.replaceAll('_', ' ') })}
+          message={t('tracking.poop.otherZone', { timeZone: formatTimeZone(storedLog.tz) })}
         />
       )}
       <FutureDateNotice date={dateField.value} />

@@ -46,6 +46,10 @@ export function SymptomsField({ control, error }) {
   return (
     <>
       <Section title={t('tracking.period.symptoms')}>
+        <FieldError
+          message={fieldState.error ? t('tracking.period.tooManySymptoms') : error}
+          style={styles.error}
+        />
         <MultiSelectChips
           options={listSymptomOptions(customSymptoms, field.value)}
           selectedOptions={field.value}
@@ -59,10 +63,6 @@ export function SymptomsField({ control, error }) {
             onPress={() => setIsSheetVisible(true)}
           />
         </MultiSelectChips>
-        <FieldError
-          message={fieldState.error ? t('tracking.period.tooManySymptoms') : error}
-          style={styles.error}
-        />
       </Section>
       <CustomSymptomSheet
         isVisible={isSheetVisible}
