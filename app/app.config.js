@@ -51,10 +51,10 @@ const CONFIG = {
 };
 
 export default function getConfig() {
-const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-// Both platforms block cleartext requests in a release build.
-if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
-  throw new Error(`EXPO_PUBLIC_API_URL must be an https:// URL in a release build; received ${apiUrl}`);
-}
-return CONFIG;
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  // Both platforms block cleartext requests in a release build.
+  if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
+    throw new Error(`EXPO_PUBLIC_API_URL must be an https:// URL in a release build; received ${apiUrl}`);
+  }
+  return CONFIG;
 }

@@ -22,7 +22,9 @@ const adapters = {
   fileGateway: browserFileGateway,
   keyValueStorage: AsyncStorage,
   networkStatus: createBrowserNetworkStatus(),
-  pushGateway: createFakePushGateway(),
+  pushGateway: createFakePushGateway({
+    status: localStorage.getItem('preview/notificationPermission') ?? 'undetermined',
+  }),
   socialAuth: createBrowserSocialAuth(),
   tokenStorage: createFakeTokenStorage(AsyncStorage),
 };

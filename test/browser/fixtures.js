@@ -34,6 +34,10 @@ export async function pressControls(page, ...labels) {
   for (const label of labels) await getControl(page, label).click();
 }
 
+export async function fillFields(page, textsByLabel) {
+  for (const [label, text] of Object.entries(textsByLabel)) await getControl(page, label).fill(text);
+}
+
 export const test = baseTest.extend({
   /**
    * `openApp({ account?, records?, storageValues?, now? })` opens the preview on a new device and returns

@@ -16,12 +16,17 @@ describe('the release bundles', () => {
 
   for (const platform of PLATFORMS) {
     test(`${platform} compiles to Hermes bytecode`, () => {
-      assert.equal(readFileSync(bundlesByPlatform[platform].bundlePath).readBigUInt64LE(), HERMES_MAGIC_NUMBER);
+      assert.equal(
+        readFileSync(bundlesByPlatform[platform].bundlePath).readBigUInt64LE(),
+        HERMES_MAGIC_NUMBER,
+      );
     });
 
     test(`${platform} contains project code from app/ and domain/ only`, () => {
       const { sources } = JSON.parse(readFileSync(`${bundlesByPlatform[platform].bundlePath}.map`));
-      const directories = sources.map((source) => /^\/(app|bench|dev|domain|server|test)\//.exec(source)?.[1]);
+      const directories = sources.map(
+        (source) => /^\/(app|bench|dev|domain|server|test)\//.exec(source)?.[1],
+      );
 
       assert.deepEqual(new Set(directories.filter(Boolean)), new Set(['app', 'domain']));
     });

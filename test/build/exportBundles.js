@@ -17,7 +17,10 @@ export function exportBundles(platforms) {
   return Object.fromEntries(
     Object.entries(fileMetadata).map(([platform, { bundle, assets }]) => [
       platform,
-      { bundlePath: resolvePath(bundle), assetPaths: [...new Set(assets.map((asset) => resolvePath(asset.path)))] },
+      {
+        bundlePath: resolvePath(bundle),
+        assetPaths: [...new Set(assets.map((asset) => resolvePath(asset.path)))],
+      },
     ]),
   );
 }

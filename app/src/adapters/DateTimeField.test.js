@@ -11,7 +11,8 @@ import { ClockProvider } from '../contexts/ClockContext.js';
 import { StoreContext } from '../contexts/StoreContext.js';
 import { DateTimeField } from './DateTimeField.js';
 
-const getPickerProps = () => Platform.select({ android: DateTimePickerAndroid.open, ios: DateTimePicker }).mock.lastCall[0];
+const getPickerProps = () =>
+  Platform.select({ android: DateTimePickerAndroid.open, ios: DateTimePicker }).mock.lastCall[0];
 
 /** Resolves to the field's `onChange` mock. */
 async function renderField(mode, value) {
@@ -36,7 +37,11 @@ test('opens the picker on the wall time, whatever the device zone is', async () 
 
   await pressControl('Start');
 
-  expect(getPickerProps()).toMatchObject({ mode: 'time', timeZoneName: 'UTC', value: new Date('2000-01-01T02:30Z') });
+  expect(getPickerProps()).toMatchObject({
+    mode: 'time',
+    timeZoneName: 'UTC',
+    value: new Date('2000-01-01T02:30Z'),
+  });
 });
 
 test('passes the options that the platform does not read from the system', async () => {
@@ -44,7 +49,9 @@ test('passes the options that the platform does not read from the system', async
 
   await pressControl('Start');
 
-  expect(getPickerProps()).toMatchObject(Platform.select({ android: { firstDayOfWeek: 1 }, ios: { themeVariant: 'dark' } }));
+  expect(getPickerProps()).toMatchObject(
+    Platform.select({ android: { firstDayOfWeek: 1 }, ios: { themeVariant: 'dark' } }),
+  );
 });
 
 test('reports the picked date', async () => {

@@ -33,7 +33,7 @@ function mockPermission(permission) {
 const getScheduledRequest = () => Notifications.scheduleNotificationAsync.mock.lastCall[0];
 
 beforeEach(() => {
- jest.clearAllMocks();
+  jest.clearAllMocks();
   pushGateway = createPushGateway(createFakeKeyValueStorage());
 });
 
@@ -71,15 +71,17 @@ describe('schedule', () => {
   test('uses a date trigger for a future notification', async () => {
     await pushGateway.schedule(REMINDER);
 
-    expect(getScheduledRequest().trigger).toEqual({ type: 'date', date: REMINDER.atMs, channelId: 'shiftReminder' });
+    expect(getScheduledRequest().trigger).toEqual({
+      type: 'date',
+      date: REMINDER.atMs,
+      channelId: 'shiftReminder',
+    });
   });
 
   test('presents a notification without atMs at once', async () => {
     await pushGateway.schedule({ ...REMINDER, kind: 'share', atMs: null });
 
-    expect(getScheduledRequest().trigger).toEqual(
-      { channelId: 'share' }
-    );
+    expect(getScheduledRequest().trigger).toEqual({ channelId: 'share' });
   });
 
   test('creates the channel on Android only', async () => {
@@ -97,15 +99,17 @@ describe('schedule', () => {
 });
 
 test('listPending returns the notifications as they were scheduled', async () => {
- await pushGateway.schedule(REMINDER);
+  await pushGateway.schedule(REMINDER);
   Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([getScheduledRequest()]);
 
   expect(await pushGateway.listPending()).toEqual([REMINDER]);
 });
 
 test('onReceive delivers the notification that launched the app', async () => {
- await pushGateway.schedule(REMINDER);
-  Notifications.getLastNotificationResponse.mockReturnValue({ notification: { request: getScheduledRequest() } });
+  await pushGateway.schedule(REMINDER);
+  Notifications.getLastNotificationResponse.mockReturnValue({
+    notification: { request: getScheduledRequest() },
+  });
   const handler = jest.fn();
 
   pushGateway.onReceive(handler);
