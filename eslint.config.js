@@ -80,6 +80,7 @@ export default defineConfig([
     languageOptions: { ecmaVersion: 'latest' },
     rules: {
       eqeqeq: 'error',
+      'import/named': 'error',
       'no-nested-ternary': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',

@@ -16,7 +16,7 @@ import { MiniDay } from '../../components/MiniDay.js';
 import { MiniMonth } from '../../components/MiniMonth.js';
 import { Notice } from '../../components/Notice.js';
 import { useClock } from '../../contexts/ClockContext.js';
-import { formatShortDate, joinDetails } from '../../i18n/format.js';
+import { formatShortDate } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { usePeriodMarks } from './usePeriodMarks.js';
 import { useTypeColor } from './useTypeColor.js';
