@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { Platform, Share } from 'react-native';
+import { BackHandler, Platform, Share } from 'react-native';
 
 import { createFakeKeyValueStorage } from '../../dev/fakes/createFakeKeyValueStorage.js';
 import { API_URL } from '../app/createTestAdapters.js';
@@ -11,6 +11,7 @@ import { buildPrivateRecords, PRIVATE_TEXT } from '../support/backups.js';
 import { buildShift } from '../support/records.js';
 import { createAcceptedShares } from '../support/shares.js';
 
+const LATENCY_MS = 5000;
 const NEW_PASSWORD = 'another long password';
 const SHIFT = buildShift({ title: 'Ward 7' });
 const RECORDS = { events: [SHIFT], ...buildPrivateRecords(SHIFT) };
@@ -77,6 +78,23 @@ describe('sign-in', () => {
 
     expect(shareText).toHaveBeenCalledWith({ message: expect.stringContaining(recoveryCode) });
     expect(getUser(app)).toMatchObject({ displayName: 'Sam', email: 'sam@example.com' });
+  });
+
+  test('the Back button does not discard a recovery code without confirmation', async () => {
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderApp({ fakeApi });
+    const [, handleBackPress] = addBackListener.mock.lastCall;
+    const { fetch } = fakeApi;
+    fakeApi.fetch = (...args) =>
+      new Promise((resolve) => setTimeout(() => resolve(fetch(...args)), LATENCY_MS));
+    await pressControls('Settings', 'Sign in', 'Create account');
+    await submitForm({ Name: 'Sam', 'E-mail': 'sam@example.com', Password: PASSWORD }, 'Create account');
+
+    await act(async () => handleBackPress());
+    await advanceTime(LATENCY_MS);
+    await act(async () => handleBackPress());
+
+    expect(screen.getByText('Leave without your code?')).toBeOnTheScreen();
   });
 
   test('the recovery code sets a new password', async () => {

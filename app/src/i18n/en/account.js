@@ -21,10 +21,10 @@ export const account = {
   },
   signIn: {
     tagline: 'Share your shifts. Find time together.',
-    benefit: 'Sync and share with friends',
+    benefit: 'To sync and share',
     continueWithoutAccount: 'Continue without an account',
     expiredTitle: 'Please sign in again',
-    expiredMessage: 'Everything is still on this phone. Your changes will sync once you are back in.',
+    expiredMessage: 'Everything is still on this phone, and syncs once you are back in.',
     offline: 'You are offline. Signing in needs a connection.',
     success: 'Signed in as %{email}',
   },
@@ -56,14 +56,14 @@ export const account = {
   },
   accountSwitch: {
     title: 'Switch account?',
-    message: 'What is on this phone for %{email} will be hidden until that account signs in again.',
+    message: 'The entries of %{email} will be hidden until that account signs in again.',
     warning: 'If that account is deleted or you cannot get back in, export its notes and health logs now.',
     confirm: 'Switch account',
   },
   signedOutData: {
     title: 'Bring your entries?',
     message: 'Add what is on this phone to %{email}.',
-    sharedTitle: 'Friends see events added to a shared calendar',
+    sharedTitle: 'Friends may see added events',
     footnote:
       'Notes and health logs stay on this phone either way. Entries that you keep separate come back when you sign out.',
     add: 'Add to my account',

@@ -40,7 +40,7 @@ export function CredentialsStep({ flow }) {
       header={!isFirstLaunch && <ScreenHeader exit={flow.isBusy ? undefined : 'close'} />}
       footer={
         isFirstLaunch &&
-        !isRecovering && (
+        mode === 'signIn' && (
           <Button mode="text" disabled={flow.isBusy} onPress={flow.continueWithoutAccount}>
             {t('account.signIn.continueWithoutAccount')}
           </Button>

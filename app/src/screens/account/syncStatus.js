@@ -1,6 +1,14 @@
+import { BUILT_IN_UPDATED_AT } from '@daymoon/domain';
+
 import { formatCount } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { ApiError } from '../../services/api/createApiClient.js';
+import { listQueuedEntries } from '../../services/sync/syncState.js';
+
+/** Unedited built-in records are queued too, but they are not the user's changes. */
+export function countPendingChanges(store) {
+  return listQueuedEntries(store).filter(({ record }) => record.updatedAt !== BUILT_IN_UPDATED_AT).length;
+}
 
 function getFailureKind(error) {
   if (!(error instanceof ApiError)) return 'deviceError';

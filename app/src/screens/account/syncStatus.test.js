@@ -1,5 +1,7 @@
+import { openTestStore } from '../../../../test/support/openTestStore.js';
+import { buildEvent } from '../../../../test/support/records.js';
 import { ApiError } from '../../services/api/createApiClient.js';
-import { getSyncStatus } from './syncStatus.js';
+import { countPendingChanges, getSyncStatus } from './syncStatus.js';
 
 const SYNCED_FACTS = { hasToken: true, isOnline: true, pendingCount: 0, rejectedCount: 0 };
 const IDLE_STATE = { isSyncing: false, progress: null, error: null, lastSyncedAtMs: 1 };
@@ -35,4 +37,10 @@ test('a cycle with several pages shows its progress', () => {
     title: 'Syncing…',
     detail: '1,000 of 2,400',
   });
+});
+
+test('unedited built-in records do not count as pending changes', async () => {
+  const { store } = await openTestStore({ records: { events: [buildEvent()] } });
+
+  expect(countPendingChanges(store)).toBe(1);
 });

@@ -1,12 +1,13 @@
 import { useFeedback } from '../../contexts/FeedbackContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { t } from '../../i18n/index.js';
-import { listQueuedEntries, listRejectedEntries } from '../../services/sync/syncState.js';
+import { listRejectedEntries } from '../../services/sync/syncState.js';
 import { useBackupExport } from '../settings/useBackupExport.js';
 import { getErrorText } from './errorTexts.js';
+import { countPendingChanges } from './syncStatus.js';
 
 function addUnsyncedWarning(message, store) {
-  const count = listQueuedEntries(store).length + listRejectedEntries(store).length;
+  const count = countPendingChanges(store) + listRejectedEntries(store).length;
   return count === 0 ? message : `${t('account.signOut.unsynced', { count })}\n\n${message}`;
 }
 

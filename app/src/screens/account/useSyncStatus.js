@@ -1,8 +1,8 @@
 import { useEffect, useReducer } from 'react';
 
 import { useObservable, useServices, useSession } from '../../contexts/ServicesContext.js';
-import { listQueuedEntries, listRejectedEntries } from '../../services/sync/syncState.js';
-import { getSyncStatus } from './syncStatus.js';
+import { listRejectedEntries } from '../../services/sync/syncState.js';
+import { countPendingChanges, getSyncStatus } from './syncStatus.js';
 
 /** Returns the result of `getSyncStatus`, plus `syncState` and `rejectedEntries`. */
 export function useSyncStatus() {
@@ -20,7 +20,7 @@ export function useSyncStatus() {
     hasToken: Boolean(api),
     isOnline,
     syncState,
-    pendingCount: listQueuedEntries(store).length,
+    pendingCount: countPendingChanges(store),
     rejectedCount: rejectedEntries.length,
   });
   return { ...status, syncState, rejectedEntries };
