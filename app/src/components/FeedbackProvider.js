@@ -23,7 +23,8 @@ export function FeedbackProvider({ children }) {
       showSnackbar({ message, action }) {
         // iOS has no live regions.
         if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
-        setSnackbar(({ id }) => ({ id: id + 1, isVisible: true, message, action }));
+        const labelledAction = action && { ...action, accessibilityLabel: action.label };
+        setSnackbar(({ id }) => ({ id: id + 1, isVisible: true, message, action: labelledAction }));
       },
       showDialog(props) {
         Keyboard.dismiss();
