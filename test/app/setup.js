@@ -25,6 +25,14 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: jest.fn(() => null),
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+// Where `Buffer` exists, this package takes Expo's TextDecoder for that of Node. Hermes has no `Buffer`.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const encodingModule = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  globalThis.Buffer = Buffer;
+  return encodingModule;
+});
 
 configure({ asyncUtilTimeout: 3000 });
 

@@ -42,12 +42,51 @@ test('a team grid and its revision', async ({ openApp }) => {
   await pressControls(page, 'Import');
   await captureScreen(page, 'roster-imported', 'imported');
 
+  // The reload removes the snackbar.
+  await page.reload();
   await pressControls(page, 'Shifts', 'Import roster');
+  await chooseFile(page, 'Ward 4 February.csv', buildCodeGrid(TEAM_CODES));
+  await captureScreen(page, 'roster-up-to-date', 'Already up to date');
   const revisedGrid = buildCodeGrid({ ...TEAM_CODES, 'Maya Okafor': 'DDNN...LNDD..NN..D.VV.DDLL..' });
-  await chooseFile(page, 'Ward 4 February, revised.csv', revisedGrid);
+  await chooseFile(page, 'Ward 4 February, revised.csv', revisedGrid, 'Choose another file');
   await captureScreen(page, 'roster-revision', '1 removed');
   await scrollToEnd(page);
   await captureScreen(page, 'roster-revision-details', 'Your answers');
+  await pressControls(page, 'Your name');
+  await captureScreen(page, 'roster-reopened-question', 'Which one is you?');
+  await pressControls(page, 'Back', 'Type');
+  await captureScreen(page, 'roster-type-sheet', 'Personal');
+});
+
+const QUESTION_FILES = [
+  {
+    name: 'column',
+    title: 'Which column has your shifts?',
+    lines: ['Date,Maya,Tom', '2027-02-15,D,N', '2027-02-16,L,OFF', '2027-02-17,N,D'],
+  },
+  {
+    name: 'column-group',
+    title: 'Which of these are your shifts?',
+    lines: ['Date,In,Out,In,Out', '2027-02-15,07:00,11:00,16:00,20:00'],
+  },
+  { name: 'midnight', title: 'What does 00:00', lines: ['Date,Start,End', '2027-02-15,00:00,00:00'] },
+  { name: 'month', title: 'Which month', lines: ['Name,Mon 1,Tue 2,Wed 3', 'Maya,Day,Day,Night'] },
+  { name: 'year', title: 'Which year', lines: ['Date,Shift', '15 Feb,Day'] },
+  {
+    name: 'zone',
+    title: 'your local times',
+    lines: ['Date,Start,End,Time zone', '2027-02-15,07:00,19:00,Site time'],
+  },
+];
+
+test('the less common questions', async ({ openApp }) => {
+  const page = await openImport(openApp);
+  await chooseFile(page, 'Empty calendar.ics', buildIcs());
+  await captureScreen(page, 'roster-no-shifts', 'No shifts in this file');
+  for (const { name, title, lines } of QUESTION_FILES) {
+    await chooseFile(page, 'rota.csv', lines.join('\n'), 'Choose another file');
+    await captureScreen(page, `roster-question-${name}`, title);
+  }
 });
 
 test('ambiguous dates and unreadable rows, into a shared calendar', async ({ openApp }) => {
@@ -84,7 +123,10 @@ test('very many people and very long text', async ({ openApp }) => {
   );
   await chooseFile(page, 'hospital.csv', buildCodeGrid(codesByName));
   await captureScreen(page, 'roster-many-people', 'Which one is you?');
-  await pressControls(page, `${longName} 0`, 'Continue');
+  await getControl(page, 'Search').fill('Okafor');
+  await captureScreen(page, 'roster-no-match', 'Nothing matches');
+  await getControl(page, 'Search').fill('angeles 299');
+  await pressControls(page, `${longName} 299`, 'Continue');
   await captureScreen(page, 'roster-code-missing', 'Choose what this means.');
 
   const longEvent = buildIcsEvent(
@@ -94,6 +136,7 @@ test('very many people and very long text', async ({ openApp }) => {
     'RRULE:FREQ=WEEKLY;INTERVAL=2',
   );
   await chooseFile(page, `${longName}.ics`, buildIcs(longEvent), 'Choose another file');
+  await captureScreen(page, 'roster-expanded-series', '1 repeat becomes single events');
   await pressControls(page, 'Friday 22 January');
   await scrollToEnd(page);
   await captureScreen(page, 'roster-adjusted', 'Adjusted to fit');

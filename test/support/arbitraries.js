@@ -5,7 +5,7 @@ import { buildEvent } from './records.js';
 
 export const PROPERTY_OPTIONS = { seed: 2027, numRuns: 300 };
 
-const timeArbitrary = fc.integer({ min: 0, max: 47 }).map((index) => fromMinuteOfDay(index * 30));
+export const timeArbitrary = fc.integer({ min: 0, max: 47 }).map((index) => fromMinuteOfDay(index * 30));
 
 export const dateArbitrary = fc
   .integer({ min: 0, max: 364 })

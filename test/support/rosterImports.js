@@ -14,13 +14,13 @@ export function parseCsvLines(lines, answers) {
 
 /**
  * Answers each question with the option whose value or label `choicesByKind` has for its kind, or else
- * with its suggestion.
+ * with its suggestion. The key of a column question has its role, as in `shiftColumn`.
  */
 export function parseCsvWithChoices(lines, choicesByKind = {}, answers = {}) {
   const roster = parseCsvLines(lines, answers);
   if (roster.ambiguities.length === 0) return roster;
-  const [{ id, kind, options, suggestedValue }] = roster.ambiguities;
-  const choice = choicesByKind[kind] ?? suggestedValue;
+  const [{ id, kind, role, options, suggestedValue }] = roster.ambiguities;
+  const choice = choicesByKind[role ? `${role}Column` : kind] ?? suggestedValue;
   if (choice === undefined) throw new Error(`choicesByKind has no answer for question "${id}"`);
   const option = options.find(({ value, label }) => value === choice || label === choice);
   return parseCsvWithChoices(lines, choicesByKind, { ...answers, [id]: option.value });

@@ -81,9 +81,9 @@ export class RosterBuilder {
     this.#skippedEntries.push({ ...entry, title: normalizeLine(title), value: normalizeLine(value) });
   }
 
+  /** Leaves `dateRange` unchanged, so that a file of cancellations removes nothing between them. */
   addCancellation({ identity, title, date }) {
     this.#cancelledIdentityHashes.add(hashValues([identity, 0]));
-    this.includeDate(date);
     this.addSkippedEntry({ reason: 'cancelled', title, date });
   }
 
@@ -102,12 +102,12 @@ export class RosterBuilder {
   addEvent(fields, { identity, noteText = '', originalDate = null }) {
     const identityCount = this.#countsByIdentity.get(identity) ?? 0;
     const event = {
-      ...EVENT_DEFAULTS,
-      ...fields,
-      id: hashValues([identity, identityCount]),
       updatedAt: BUILT_IN_UPDATED_AT,
       calendarId: WORK_CALENDAR_ID,
       typeId: WORK_TYPE_ID,
+      ...EVENT_DEFAULTS,
+      ...fields,
+      id: hashValues([identity, identityCount]),
       title: normalizeLine(fields.title),
     };
     event.importKey = createImportKey(event.id, event);
@@ -136,7 +136,7 @@ export class RosterBuilder {
     if (fields.allDay) {
       const endMs = Math.max(interval.endMs, startMs + millisecondsInDay);
       const [start, end] = [startMs, endMs].map((boundaryMs) => getZonedDate(boundaryMs, 'UTC'));
-      this.addEvent({ ...fields, start, end }, details);
+      this.addEvent({ start, end, ...fields }, details);
       return;
     }
 
@@ -144,11 +144,8 @@ export class RosterBuilder {
     const endMs = isZeroLength ? startMs + ZERO_LENGTH_DURATION_MS : interval.endMs;
     const parts = splitInterval({ startMs, endMs }, fields.tz);
     for (const [index, part] of parts.entries()) {
-      const partFields = index === 0 ? fields : { ...fields, breakMinutes: null };
-      this.addEvent(
-        { ...partFields, start: toIsoString(part.startMs), end: toIsoString(part.endMs) },
-        details,
-      );
+      const [start, end] = [part.startMs, part.endMs].map(toIsoString);
+      this.addEvent({ start, end, ...fields, ...(index > 0 && { breakMinutes: null }) }, details);
     }
     if (isZeroLength) this.addNotice('zeroLength', fields.title, getZonedDate(startMs, fields.tz));
     if (parts.length > 1) this.addNotice('split', fields.title, getZonedDate(startMs, fields.tz));

@@ -122,7 +122,7 @@ export const roster = {
     },
     dateOrder: {
       title: 'Which date is %{text}?',
-      hint: 'The dates in this file can be read in more than one way.',
+      hint: 'Daymoon reads the other dates the same way, and remembers for next time.',
       label: 'Dates',
       invalid: 'No such date, so this one is skipped',
       options: { dayFirst: 'Day first', monthFirst: 'Month first', yearFirst: 'Year first' },
@@ -151,7 +151,7 @@ export const roster = {
     },
     code: {
       title: 'What do these codes mean?',
-      hint: 'Match them to your shifts once and Daymoon remembers.',
+      hint: 'Match each code to one of your shifts. Daymoon remembers for next time.',
       label: 'Codes',
       newShift: 'New shift',
       newShiftHint: 'For a code with other times',
@@ -160,9 +160,9 @@ export const roster = {
   },
   preview: {
     type: 'Type',
-    replace: 'Update the earlier import',
-    replaceOn: 'Events you entered yourself always stay',
-    replaceOff: 'This file is added beside it',
+    replace: 'Update earlier import',
+    replaceOn: 'Your own events stay',
+    replaceOff: 'Keeps both rosters',
     counts: {
       added: '%{count} added',
       changed: '%{count} changed',
@@ -173,6 +173,7 @@ export const roster = {
     monthChanges: 'Changes in %{month}',
     previously: 'Was %{title}, %{times}',
     answers: 'Your answers',
+    answer: '%{text}\u00A0is\u00A0%{meaning}',
     changeCount: { one: '1 change', other: '%{count} changes' },
     noChanges: 'No changes',
     notesOnly: 'New notes only',
@@ -190,6 +191,10 @@ export const roster = {
         title: { one: '1 entry could not be read', other: '%{count} entries could not be read' },
         message: 'See why under Skipped.',
       },
+      expandedSeries: {
+        title: { one: '1 repeat becomes single events', other: '%{count} repeats become single events' },
+        message: 'Daymoon cannot repeat events this way, so it adds them up to two years ahead.',
+      },
       lostNotes: {
         title: { one: '1 of your notes will be removed', other: '%{count} of your notes will be removed' },
         message: 'A note goes when its shift is removed.',
@@ -206,7 +211,7 @@ export const roster = {
       duplicate: 'Listed twice in the file',
       endBeforeStart: 'Ends before it starts',
       invalidBreak: '“%{value}” is not a break length',
-      invalidDate: '“%{value}” is not a date in the calendar',
+      invalidDate: '“%{value}” cannot be read as a date',
       invalidLine: 'This line is damaged: %{value}',
       invalidRule: 'Repeats in a way Daymoon cannot read: %{value}',
       invalidTime: '“%{value}” is not a start or end time',
@@ -224,8 +229,7 @@ export const roster = {
   adjusted: {
     title: 'Adjusted to fit',
     kinds: {
-      seriesExpanded:
-        'Added as single events, up to two years ahead (%{date}), as it cannot repeat this way here',
+      seriesExpanded: 'Added as single events up to %{date}',
       split: 'Longer than 24 hours, so it is split into parts',
       zeroLength: 'Has no length, so it gets 30 minutes',
       noteTruncated: 'Its note is cut to 2,000 characters',
@@ -254,11 +258,11 @@ export const roster = {
       privacyTitle: 'Your notes are left out',
       privacyMessage: 'The file is a copy of titles and times. Export again after your shifts change.',
       emptyTitle: 'Nothing in this calendar yet',
-      emptyMessage: 'Choose another calendar, or add your shifts first.',
+      emptyMessage: 'Choose another, or add your shifts first.',
     },
     timesheet: {
       tab: 'Timesheet',
-      description: 'A .csv file of your shifts and paid hours, for Excel or payroll.',
+      description: 'A .csv file of your shifts and paid hours, to open in Excel or send to payroll.',
       allCalendars: 'All calendars',
       contents: 'In this timesheet',
       paid: '%{duration} paid',

@@ -17,8 +17,8 @@ export function AnswerRows({ questions, onReopenQuestion }) {
 
   function renderQuestion(question) {
     const answers = isListedQuestion(question)
-      ? listSameKind(question).map(
-          (listedQuestion) => `${listedQuestion.text}: ${formatAnswer(listedQuestion)}`,
+      ? listSameKind(question).map((listedQuestion) =>
+          t('roster.preview.answer', { text: listedQuestion.text, meaning: formatAnswer(listedQuestion) }),
         )
       : [formatAnswer(question)];
     return (

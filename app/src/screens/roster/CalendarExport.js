@@ -1,12 +1,10 @@
 import { filterVisibleEvents, WORK_CALENDAR_ID } from '@daymoon/domain';
 import { useState } from 'react';
-import { useTheme } from 'react-native-paper';
 
-import { IconTile } from '../../components/IconTile.js';
+import { CalendarTile } from '../../components/CalendarTile.js';
 import { Notice } from '../../components/Notice.js';
 import { OptionRow } from '../../components/OptionRow.js';
 import { RowGroup } from '../../components/Section.js';
-import { getAccentColor } from '../../constants/colors.js';
 import { useClock } from '../../contexts/ClockContext.js';
 import { useRecords } from '../../contexts/StoreContext.js';
 import { t } from '../../i18n/index.js';
@@ -15,7 +13,6 @@ import { ExportEmptyState } from './ExportEmptyState.js';
 import { ExportLayout } from './ExportLayout.js';
 
 export function CalendarExport({ formatSelector }) {
-  const theme = useTheme();
   const { today } = useClock();
   const calendars = useRecords('calendars');
   const visibleEvents = filterVisibleEvents(useRecords('events'), useRecords('eventTypes'));
@@ -36,7 +33,7 @@ export function CalendarExport({ formatSelector }) {
         {calendars.map((calendar) => (
           <OptionRow
             key={calendar.id}
-            left={<IconTile icon="calendar" color={getAccentColor(theme, calendar.color)} />}
+            left={<CalendarTile calendarId={calendar.id} color={calendar.color} />}
             title={calendar.name}
             subtitle={t('roster.eventCount', { count: listEvents(calendar).length })}
             isSelected={calendar === selectedCalendar}

@@ -8,6 +8,7 @@ import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { SecondaryText } from '../../components/SecondaryText.js';
 import { SPACING } from '../../constants/tokens.js';
 import { useServices } from '../../contexts/ServicesContext.js';
+import { useExclusiveTask } from '../../hooks/useExclusiveTask.js';
 import { t } from '../../i18n/index.js';
 import { yieldToEventLoop } from '../../services/roster/runInSlices.js';
 import { SummaryFooter } from './SummaryFooter.js';
@@ -15,31 +16,28 @@ import { SummaryFooter } from './SummaryFooter.js';
 /** The frame of both exports. `summary` is the footer's `{ title, subtitle }`; `createFile` builds the file. */
 export function ExportLayout({ formatSelector, description, summary, canExport, createFile, children }) {
   const { fileGateway } = useServices().adapters;
-  const [status, setStatus] = useState('idle');
-  const isSharing = status === 'sharing';
+  const { isRunning, runTask } = useExclusiveTask();
+  const [hasFailed, setHasFailed] = useState(false);
 
   async function shareFile() {
-    setStatus('sharing');
+    setHasFailed(false);
     try {
       await yieldToEventLoop();
       await fileGateway.shareFile(createFile());
-      setStatus('idle');
     } catch {
-      setStatus('failed');
+      setHasFailed(true);
     }
   }
 
   const footer = (
     <>
-      {status === 'failed' && (
-        <Notice severity="error" message={t('roster.export.failed')} style={styles.error} />
-      )}
+      {hasFailed && <Notice severity="error" message={t('roster.export.failed')} style={styles.error} />}
       <SummaryFooter {...summary}>
         <Button
           icon="export-variant"
-          loading={isSharing}
-          disabled={!canExport || isSharing}
-          onPress={shareFile}
+          loading={isRunning}
+          disabled={!canExport || isRunning}
+          onPress={() => runTask(shareFile)}
         >
           {t('roster.export.action')}
         </Button>

@@ -1,9 +1,10 @@
+import { isShift } from '@daymoon/domain';
 import { useNavigation } from '@react-navigation/native';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useState } from 'react';
 
 import { Button } from '../../components/Button.js';
 import { useRecord } from '../../contexts/StoreContext.js';
+import { useExclusiveTask } from '../../hooks/useExclusiveTask.js';
 import { useActiveOutgoingShares } from '../../hooks/useShares.js';
 import { formatList, joinDetails } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
@@ -12,14 +13,17 @@ import { CHANGE_STATUSES } from './StatusBadge.js';
 import { SummaryFooter } from './SummaryFooter.js';
 
 /** Returns the footer's `title` and the `confirmation` to show after the import. */
-function describePlan({ counts, changes }, eventType) {
+function describePlan({ counts, changes }) {
   const count = counts.added + counts.changed + counts.removed;
   if (count === 0) {
     const title = t(changes.length > 0 ? 'roster.preview.notesOnly' : 'roster.preview.noChanges');
     return { title, confirmation: t('roster.preview.notesUpdated') };
   }
   if (count === counts.added) {
-    const title = t(eventType.kind === 'work' ? 'roster.shiftCount' : 'roster.eventCount', { count });
+    const hasOnlyShifts = changes.every(
+      ({ collection, record }) => collection !== 'events' || isShift(record),
+    );
+    const title = t(hasOnlyShifts ? 'roster.shiftCount' : 'roster.eventCount', { count });
     return { title, confirmation: t('roster.preview.imported', { summary: title }) };
   }
   const parts = CHANGE_STATUSES.filter((status) => counts[status] > 0).map((status) =>
@@ -36,17 +40,14 @@ export function ImportFooter({ plan, target, month, onCommit }) {
   const navigation = useNavigation();
   const calendar = useRecord('calendars', target.calendarId);
   const shares = useActiveOutgoingShares().filter(({ calendarId }) => calendarId === target.calendarId);
-  const [isSaving, setIsSaving] = useState(false);
-  const { title, confirmation } = describePlan(plan, target.eventType);
+  const { isRunning, runTask } = useExclusiveTask();
+  const { title, confirmation } = describePlan(plan);
 
   async function saveImport() {
-    setIsSaving(true);
     await yieldToEventLoop();
     if (await onCommit(confirmation)) {
       notificationAsync(NotificationFeedbackType.Success);
       navigation.popTo('Tabs', { screen: 'Calendar', params: { date: `${month}-01` } });
-    } else {
-      setIsSaving(false);
     }
   }
 
@@ -54,7 +55,7 @@ export function ImportFooter({ plan, target, month, onCommit }) {
   return (
     <SummaryFooter title={title} subtitle={joinDetails([calendar?.name, audience])}>
       {plan.changes.length > 0 ? (
-        <Button loading={isSaving} disabled={isSaving} onPress={saveImport}>
+        <Button loading={isRunning} disabled={isRunning} onPress={() => runTask(saveImport)}>
           {t('roster.preview.import')}
         </Button>
       ) : (

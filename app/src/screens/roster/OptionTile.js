@@ -1,22 +1,25 @@
-import { isNightTemplate } from '@daymoon/domain';
+import { isNightTemplate, TIME_OFF_KINDS } from '@daymoon/domain';
 import { useTheme } from 'react-native-paper';
 
 import { IconTile } from '../../components/IconTile.js';
 import { getShiftAppearance } from '../../constants/colors.js';
-import { TIME_OFF_ICONS } from './useOccurrenceDisplay.js';
+import { getTimeOffAppearance } from '../calendar/workAppearance.js';
 
-const ICONS_BY_VALUE = { ...TIME_OFF_ICONS, off: 'home-outline', allDay: 'briefcase-outline' };
+const ICONS_BY_VALUE = { off: 'home-outline', allDay: 'briefcase-outline' };
+
+function getOptionAppearance(theme, option) {
+  const { value, shiftTemplate } = option;
+  if (value in ICONS_BY_VALUE)
+    return { icon: ICONS_BY_VALUE[value], textColor: theme.colors.onSurfaceVariant };
+  if (TIME_OFF_KINDS.includes(value)) return getTimeOffAppearance(theme, value);
+  return getShiftAppearance(theme, {
+    isNight: isNightTemplate(shiftTemplate ?? option),
+    color: shiftTemplate?.color,
+  });
+}
 
 /** The picture of one possible meaning of a shift code or a time range. */
 export function OptionTile({ option }) {
-  const theme = useTheme();
-  if (option.value in ICONS_BY_VALUE) {
-    return <IconTile icon={ICONS_BY_VALUE[option.value]} color={theme.colors.onSurfaceVariant} />;
-  }
-  const times = option.shiftTemplate ?? option;
-  const { icon, textColor, backgroundColor } = getShiftAppearance(theme, {
-    isNight: isNightTemplate(times),
-    color: times.color,
-  });
+  const { icon, textColor, backgroundColor } = getOptionAppearance(useTheme(), option);
   return <IconTile icon={icon} color={textColor} backgroundColor={backgroundColor} />;
 }

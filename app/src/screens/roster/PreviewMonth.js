@@ -11,7 +11,7 @@ import { useOccurrenceDisplay } from './useOccurrenceDisplay.js';
 
 const MAX_ICON_COUNT = 2;
 
-function PreviewDay({ date, differences, isSelected, onPress }) {
+function PreviewDay({ date, differences, hasBadge, isSelected, onPress }) {
   const { colors } = useTheme();
   const { getAppearance, formatTimes } = useOccurrenceDisplay();
   const statuses = CHANGE_STATUSES.filter((status) => differences.some((item) => item.status === status));
@@ -42,7 +42,7 @@ function PreviewDay({ date, differences, isSelected, onPress }) {
           <Icon key={index} source={getAppearance(occurrence).icon} size={13} color={textColor} />
         ))}
       </MiniDay>
-      {statuses.length > 0 && (
+      {hasBadge && statuses.length > 0 && (
         <StatusBadge status={statuses.length > 1 ? 'changed' : statuses[0]} style={styles.dayBadge} />
       )}
     </View>
@@ -58,12 +58,15 @@ export function PreviewMonth({
   onChangeMonth,
   onSelectDate,
 }) {
+  const hasOnlyAdditions = counts.changed + counts.removed + counts.unchanged === 0;
+
   function renderDay(date) {
     if (!differencesByDate.has(date)) return <MiniDay date={date} />;
     return (
       <PreviewDay
         date={date}
         differences={differencesByDate.get(date)}
+        hasBadge={!hasOnlyAdditions}
         isSelected={date === selectedDate}
         onPress={() => onSelectDate(date === selectedDate ? undefined : date)}
       />

@@ -9,9 +9,10 @@ function PreviewNotice({ name, count, ...noticeProps }) {
 }
 
 /** What the user must know before importing, above the details. */
-export function PreviewNotices({ plan }) {
+export function PreviewNotices({ plan, notices }) {
   const { changes, counts, skippedEntries, lostNoteCount } = plan;
   const unreadableCount = skippedEntries.filter(isUnreadableEntry).length;
+  const expandedSeriesCount = notices.filter(({ kind }) => kind === 'seriesExpanded').length;
   const isComplete = counts.unchanged > 0 || skippedEntries.some(({ reason }) => reason === 'alreadyEntered');
 
   return (
@@ -20,6 +21,9 @@ export function PreviewNotices({ plan }) {
         <PreviewNotice severity="info" name={isComplete ? 'upToDate' : 'noShifts'} />
       )}
       {unreadableCount > 0 && <PreviewNotice name="unreadable" count={unreadableCount} />}
+      {changes.length > 0 && expandedSeriesCount > 0 && (
+        <PreviewNotice severity="info" name="expandedSeries" count={expandedSeriesCount} />
+      )}
       {lostNoteCount > 0 && (
         <PreviewNotice name="lostNotes" icon="note-remove-outline" count={lostNoteCount} />
       )}

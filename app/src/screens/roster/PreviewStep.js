@@ -3,7 +3,6 @@ import { getDifferencesByDate, getPreviewMonth } from '@daymoon/domain/import';
 import { useMemo, useState } from 'react';
 
 import { useClock } from '../../contexts/ClockContext.js';
-import { AnswerRows } from './AnswerRows.js';
 import { DifferenceRows } from './DifferenceRows.js';
 import { AdjustedEntryRows, SkippedEntryRows } from './EntryRows.js';
 import { ImportFooter } from './ImportFooter.js';
@@ -13,7 +12,7 @@ import { PreviewNotices } from './PreviewNotices.js';
 import { TargetRows } from './TargetRows.js';
 import { useImportPlan } from './useImportPlan.js';
 
-export function PreviewStep({ file, roster, target, onChangeTarget, onReopenQuestion }) {
+export function PreviewStep({ roster, target, sourceRows, onChangeTarget }) {
   const { today, timeZone } = useClock();
   const { plan, commitImport } = useImportPlan(roster, target);
   const firstMonth = useMemo(() => getPreviewMonth(plan, roster.events, today), [plan, roster, today]);
@@ -26,10 +25,9 @@ export function PreviewStep({ file, roster, target, onChangeTarget, onReopenQues
 
   return (
     <ImportStepLayout
-      file={file}
       footer={<ImportFooter plan={plan} target={target} month={firstMonth} onCommit={commitImport} />}
     >
-      <PreviewNotices plan={plan} />
+      <PreviewNotices plan={plan} notices={roster.notices} />
       <TargetRows target={target} hasReplaceOption={affectsEarlierImport} onChange={onChangeTarget} />
       {plan.changes.length + plan.counts.unchanged > 0 && (
         <PreviewMonth
@@ -44,7 +42,7 @@ export function PreviewStep({ file, roster, target, onChangeTarget, onReopenQues
       <DifferenceRows month={month} differencesByDate={differencesByDate} selectedDate={selectedDate} />
       <SkippedEntryRows entries={plan.skippedEntries} />
       <AdjustedEntryRows notices={roster.notices} />
-      <AnswerRows questions={roster.questions} onReopenQuestion={onReopenQuestion} />
+      {sourceRows}
     </ImportStepLayout>
   );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar, Text } from 'react-native-paper';
+import { ProgressBar, Text, useTheme } from 'react-native-paper';
 
 import { Button } from '../../components/Button.js';
 import { SecondaryText } from '../../components/SecondaryText.js';
@@ -9,6 +9,7 @@ import { ImportStepLayout } from './ImportStepLayout.js';
 import { RosterIllustration } from './RosterIllustration.js';
 
 export function ProgressStep({ fileName, progress, onCancel }) {
+  const { colors } = useTheme();
   const cancelButton = (
     <Button mode="outlined" onPress={onCancel}>
       {t('common.cancel')}
@@ -27,7 +28,7 @@ export function ProgressStep({ fileName, progress, onCancel }) {
             aria-label={t('common.loading')}
             progress={progress}
             indeterminate={progress === 0}
-            style={styles.bar}
+            style={[styles.bar, { backgroundColor: colors.outline }]}
           />
         </View>
         <SecondaryText variant="bodyMedium" style={styles.text}>

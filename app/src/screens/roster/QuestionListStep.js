@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTheme } from 'react-native-paper';
 
+import { AddRow } from '../../components/AddRow.js';
 import { Button } from '../../components/Button.js';
 import { IconTile } from '../../components/IconTile.js';
-import { ListRow } from '../../components/ListRow.js';
 import { RowGroup } from '../../components/Section.js';
 import { SelectRow } from '../../components/SelectRow.js';
 import { useTimeFormat } from '../../hooks/useTimeFormat.js';
@@ -14,7 +14,7 @@ import { OptionTile } from './OptionTile.js';
 import { describeOption, describeQuestion } from './questionTexts.js';
 
 /** Asks all `questions` of one kind together, with the suggested answers filled in. */
-export function QuestionListStep({ file, questions, onSubmit }) {
+export function QuestionListStep({ questions, exit, sourceRows, onSubmit }) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { formatTimeRange } = useTimeFormat();
@@ -54,20 +54,18 @@ export function QuestionListStep({ file, questions, onSubmit }) {
   const { title, hint } = describeQuestion(questions[0]);
   const continueButton = <Button onPress={submitAnswers}>{t('roster.questions.continue')}</Button>;
   return (
-    <ImportStepLayout title={title} hint={hint} file={file} footer={continueButton}>
+    <ImportStepLayout title={title} hint={hint} exit={exit} footer={continueButton}>
       <RowGroup>
         {questions.map(renderQuestion)}
         {questions[0].kind === 'code' && (
-          <ListRow
-            left={<IconTile icon="plus" />}
+          <AddRow
             title={t('roster.questions.code.newShift')}
-            titleColor={colors.link}
             subtitle={t('roster.questions.code.newShiftHint')}
-            accessory={null}
             onPress={() => navigation.navigate('ShiftTemplateEditor', {})}
           />
         )}
       </RowGroup>
+      {sourceRows}
     </ImportStepLayout>
   );
 }

@@ -1,3 +1,4 @@
+import { parseSearchTerms } from '@daymoon/domain';
 import { useState } from 'react';
 
 import { ExpandableRows } from '../../components/ExpandableRows.js';
@@ -11,17 +12,22 @@ import { describeOption, describeQuestion } from './questionTexts.js';
 
 const VISIBLE_OPTION_COUNT = 12;
 
+function matchesQuery(text, query) {
+  const words = parseSearchTerms(text);
+  return parseSearchTerms(query).every((term) => words.some((word) => word.includes(term)));
+}
+
 /** Asks one question. A tap on an option answers it. */
-export function QuestionStep({ file, question, onSubmit }) {
+export function QuestionStep({ question, exit, sourceRows, onSubmit }) {
   const { formatTimeRange } = useTimeFormat();
   const [query, setQuery] = useState('');
   const { title, hint } = describeQuestion(question);
   const options = question.options
     .map((option) => ({ value: option.value, ...describeOption(question, option, formatTimeRange) }))
-    .filter((option) => option.title.toLowerCase().includes(query.trim().toLowerCase()));
+    .filter((option) => matchesQuery(option.title, query));
 
   return (
-    <ImportStepLayout title={title} hint={hint} file={file}>
+    <ImportStepLayout title={title} hint={hint} exit={exit}>
       {question.options.length > VISIBLE_OPTION_COUNT && (
         <TextField
           label={t('roster.questions.search')}
@@ -45,6 +51,7 @@ export function QuestionStep({ file, question, onSubmit }) {
           />
         )}
       />
+      {sourceRows}
     </ImportStepLayout>
   );
 }

@@ -1,21 +1,17 @@
-import { useTheme } from 'react-native-paper';
-
 import { CalendarField } from '../../components/CalendarField.js';
-import { IconTile } from '../../components/IconTile.js';
 import { RowGroup } from '../../components/Section.js';
 import { SelectRow } from '../../components/SelectRow.js';
 import { SwitchRow } from '../../components/SwitchRow.js';
-import { getAccentColor } from '../../constants/colors.js';
+import { TypeTile } from '../../components/TypeTile.js';
 import { useRecords } from '../../contexts/StoreContext.js';
 import { t } from '../../i18n/index.js';
 import { listImportTypes } from './useImportTarget.js';
 
 export function TargetRows({ target, hasReplaceOption, onChange }) {
-  const theme = useTheme();
-  const typeOptions = listImportTypes(useRecords('eventTypes')).map(({ id, name, icon, color }) => ({
-    value: id,
-    title: name,
-    left: <IconTile icon={icon} color={getAccentColor(theme, color)} />,
+  const typeOptions = listImportTypes(useRecords('eventTypes')).map((eventType) => ({
+    value: eventType.id,
+    title: eventType.name,
+    left: <TypeTile eventType={eventType} />,
   }));
 
   return (

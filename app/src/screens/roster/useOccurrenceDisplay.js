@@ -1,12 +1,11 @@
-import { isNightShift, isShift } from '@daymoon/domain';
+import { WORK_TYPE_ID } from '@daymoon/domain';
 import { useTheme } from 'react-native-paper';
 
-import { getBadgeColors, getShiftAppearance } from '../../constants/colors.js';
+import { getBadgeColors } from '../../constants/colors.js';
 import { useRecordsById } from '../../contexts/StoreContext.js';
 import { useTimeFormat } from '../../hooks/useTimeFormat.js';
 import { t } from '../../i18n/index.js';
-
-export const TIME_OFF_ICONS = { vacation: 'beach', sick: 'thermometer' };
+import { getWorkAppearance } from '../calendar/workAppearance.js';
 
 /** Returns `getAppearance(occurrence)`, which is `{ icon, backgroundColor, textColor }`, and `formatTimes`. */
 export function useOccurrenceDisplay() {
@@ -17,14 +16,7 @@ export function useOccurrenceDisplay() {
 
   function getAppearance(occurrence) {
     const { event } = occurrence;
-    if (isShift(event)) {
-      const color = templatesById.get(event.shiftTemplateId)?.color;
-      return getShiftAppearance(theme, { isNight: isNightShift(occurrence), color });
-    }
-    if (event.timeOffKind) {
-      const { freeTime, onFreeTime } = theme.colors;
-      return { icon: TIME_OFF_ICONS[event.timeOffKind], backgroundColor: freeTime, textColor: onFreeTime };
-    }
+    if (event.typeId === WORK_TYPE_ID) return getWorkAppearance(theme, occurrence, templatesById);
     const { icon = 'calendar', color = theme.colors.primary } = typesById.get(event.typeId) ?? {};
     return { icon, ...getBadgeColors(theme, color) };
   }

@@ -6,11 +6,12 @@ import {
   MAX_IMPORT_BYTES,
   parseRosterInSteps,
 } from '@daymoon/domain/import';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useClock } from '../../contexts/ClockContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useRecords, useStore } from '../../contexts/StoreContext.js';
+import { useExclusiveTask } from '../../hooks/useExclusiveTask.js';
 import { getImportPreference } from '../../services/roster/importPreference.js';
 import { runInSlices, yieldToEventLoop } from '../../services/roster/runInSlices.js';
 
@@ -33,7 +34,8 @@ export function useRosterFile() {
   const { timeZone, today } = useClock();
   const shiftTemplates = useRecords('shiftTemplates');
   const [state, setState] = useState(INITIAL_STATE);
-  const isPickerOpenRef = useRef(false);
+  // The system picker rejects a second call while it is open.
+  const { runTask } = useExclusiveTask();
   const { content, answers } = state;
 
   useEffect(() => {
@@ -72,22 +74,17 @@ export function useRosterFile() {
   }
 
   async function chooseFile() {
-    // The system picker rejects a second call while it is open.
-    if (isPickerOpenRef.current) return;
-    isPickerOpenRef.current = true;
     try {
       const file = await fileGateway.pickFile({ maxBytes: MAX_IMPORT_BYTES });
       if (file) decodeFile(file);
     } catch (error) {
       setState({ ...INITIAL_STATE, error });
-    } finally {
-      isPickerOpenRef.current = false;
     }
   }
 
   return {
     ...state,
-    chooseFile,
+    chooseFile: () => runTask(chooseFile),
     cancelImport: () => setState(INITIAL_STATE),
     addAnswers: (newAnswers) =>
       setState((current) => ({ ...current, answers: { ...current.answers, ...newAnswers } })),

@@ -88,7 +88,7 @@ function compareWithCalendar(roster, target, { importedEvents, ownEvents, ...con
       skippedEntries.push(createSkippedEntry(skipReason, event));
     } else {
       const item = createItem(event, group, { isTypeChanged, timeOffDates, createId: context.createId });
-      items.push({ ...item, details: roster.detailsByEventId.get(event.id) });
+      items.push({ details: roster.detailsByEventId.get(event.id), ...item });
     }
   }
   return { items, obsoleteGroups, skippedEntries };

@@ -37,7 +37,7 @@ const RECORD_DEFAULTS = {
 
 /** Adds `ranges`, each `{ start, end }` of clock times, and the `label` that stands beside them. */
 function parseRecordTimes(partialRecord, normalizeTime) {
-  const record = { ...RECORD_DEFAULTS, ...partialRecord };
+  const record = { ranges: [], label: '', ...RECORD_DEFAULTS, ...partialRecord };
   record.startText = normalizeTime(record.startText);
   record.endText = normalizeTime(record.endText);
   const [start, end] = [record.startText, record.endText].map(parseTime);
@@ -91,7 +91,7 @@ function addTimedEvent(record, getZonedInterval, fields, context) {
   const breakMinutes = getBreakMinutes(record, interval) ?? fields.breakMinutes ?? null;
   context.builder.addInterval(
     interval,
-    { ...fields, breakMinutes, allDay: false, tz: timeZone === 'UTC' ? context.timeZone : timeZone },
+    { allDay: false, tz: timeZone === 'UTC' ? context.timeZone : timeZone, ...fields, breakMinutes },
     { identity: `start:${interval.startMs}`, noteText: record.noteText },
   );
 }

@@ -99,9 +99,12 @@ function getFieldsByOrder(numbers, namedMonth) {
   };
 }
 
-/** Returns `{ month, weekday }` for the words of a date, or `null` if one is unknown. */
-function parseWords(words) {
-  const monthWord = words.findLast((word) => MONTH_INDEXES.has(word));
+/** Returns `{ month, weekday }` for the words in `dateText`, or `null` if one is unknown. */
+function parseWords(dateText) {
+  const words = (dateText.match(/[a-z]+/g) ?? []).filter((word) => !IGNORED_WORDS.includes(word));
+  // In "mar 16/02", the word is the French or Spanish Tuesday.
+  const hasNumericMonth = /\d[./]\d|\d-\d+-\d/.test(dateText);
+  const monthWord = words.findLast((word) => !hasNumericMonth && MONTH_INDEXES.has(word));
   const otherWords = words.filter((word) => word !== monthWord);
   if (otherWords.length > 1 || !otherWords.every((word) => WEEKDAYS.has(word))) return null;
   return { month: monthWord && MONTH_INDEXES.get(monthWord) + 1, weekday: WEEKDAYS.get(otherWords[0]) };
@@ -115,7 +118,7 @@ export function parseDateCell(cellText) {
   const dateText = text.slice(0, timeMatch?.index).replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
 
   const numbers = dateText.match(/\d+/g) ?? [];
-  const words = parseWords((dateText.match(/[a-z]+/g) ?? []).filter((word) => !IGNORED_WORDS.includes(word)));
+  const words = parseWords(dateText);
   if (!words || numbers.length === 0 || numbers.length > 3 || dateText.includes(':')) return null;
   if (words.month && DAY_RANGE_PATTERN.test(dateText)) return null;
   const fieldsByOrder = getFieldsByOrder(numbers, words.month);

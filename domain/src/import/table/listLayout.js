@@ -62,7 +62,7 @@ function readBoundaries(row, columns) {
     const hasEmptyTimeCell = (timeColumn ?? columns.shift) && !getValue(row, timeColumn);
     return hasEmptyTimeCell ? { ...boundary, timeText: '' } : boundary;
   });
-  return { ...row, start, end };
+  return { start, end, ...row };
 }
 
 function createRecord(row, { date, endDate }, columns) {

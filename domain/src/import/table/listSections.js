@@ -20,7 +20,7 @@ export function assignSections(rows, titleRows) {
   for (const row of rows) {
     const heading = findHeading(row);
     if (heading) sectionName = heading;
-    else sectionRows.push({ ...row, sectionName });
+    else sectionRows.push({ sectionName, ...row });
   }
   const sectionNames = new Set(sectionRows.map((row) => row.sectionName).filter(Boolean));
   return sectionNames.size > 1 ? sectionRows : rows;

@@ -2,11 +2,17 @@
 import { getCellKind } from './cellKinds.js';
 import { getHeaderRole } from './headerRoles.js';
 import { getValue } from './sheetRows.js';
+import { createTimeNormalizer } from './timeCells.js';
 
 const MAX_COLUMN_COUNT = 200;
 const SAMPLE_SIZE = 40;
 const EXAMPLE_COUNT = 3;
 const NO_COLUMN = 'none';
+
+function getCellKinds(samples, role) {
+  const texts = ['start', 'end'].includes(role) ? samples.map(createTimeNormalizer(samples)) : samples;
+  return new Set(texts.map(getCellKind));
+}
 
 function describeColumns(headerCells, rows) {
   const columnCount = rows.reduce((count, { values }) => Math.max(count, values.length), 0);
@@ -17,8 +23,8 @@ function describeColumns(headerCells, rows) {
       if (samples.size === SAMPLE_SIZE) break;
     }
     const header = headerCells[index] ?? '';
-    const kinds = new Set([...samples].map(getCellKind));
-    return { index, header, role: getHeaderRole(header), samples: [...samples], kinds };
+    const role = getHeaderRole(header);
+    return { index, header, role, samples: [...samples], kinds: getCellKinds([...samples], role) };
   }).filter(({ samples }) => samples.length > 0);
 }
 
