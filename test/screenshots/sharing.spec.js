@@ -198,7 +198,7 @@ test('long texts and many people', async ({ openApp }) => {
   const [declinedShare] = await createInvite(account, decliner.user.email, longOptions);
   await respondToShare(decliner, declinedShare, 'decline');
   await createInvite(account, 'maximiliana.featherstonehaugh@royal-hampshire.example.com', longOptions);
-  for (const name of ['Sam', 'Jo', 'Robin', 'Priya', 'Tomás', 'Wen', 'Noor', 'Elliot', 'Bea']) {
+  for (const name of ['Sam', 'Jo', 'Robin', 'Priya', 'Tom Álvarez', 'Wen', 'Noor', 'Elliot', 'Bea']) {
     await createAcceptedShares(account, await addOwner(account, name), {
       ...longOptions,
       detailLevel: 'busy',

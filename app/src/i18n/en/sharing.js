@@ -115,7 +115,7 @@ export const sharing = {
   },
   freeSlots: {
     title: 'Free together',
-    afterNight: 'after a night shift',
+    afterNight: 'after a night',
     tentative: 'nothing entered yet',
     plan: 'Plan',
     planLabel: 'Plan, %{date}, %{times}',
