@@ -70,7 +70,7 @@ export const editor = {
   },
   missing: {
     title: 'This event is no longer here',
-    whileEditing: 'It was deleted or moved on another phone. Save to add this one again.',
+    whileEditing: 'It was deleted or moved while you had it open. Save to add it again.',
   },
   discardLog: { title: 'Discard this %{name} entry?' },
   noTypes: {

@@ -54,7 +54,7 @@ export function EventForm({ heading, draftForm, typeSelector, occurrence, onSave
       </View>
       <TimeZoneNotice span={draft.span} />
       <ScheduleFields control={control} draft={draft} onChange={setDraft} />
-      <OverlapNotice draft={draft} editedOccurrence={occurrence} />
+      {occurrence !== null && <OverlapNotice draft={draft} editedOccurrence={occurrence} />}
       <DetailFields control={control} draft={draft} onChange={setDraft} />
       <NoteField control={control} name="note" />
       {occurrence && (
