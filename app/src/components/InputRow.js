@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
   },
   numberInput: { width: 68 },
   textInput: { width: 102 },
-  unit: { minWidth: 30, paddingLeft: SPACING.xs },
+  unit: { minWidth: 36, paddingLeft: SPACING.xs },
 });

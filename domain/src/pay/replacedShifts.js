@@ -21,9 +21,14 @@ export function listReplacedShifts(event) {
   });
 }
 
-/** Leaves out the replaced shifts that overlap a shift of `events`, which was entered since. */
+/**
+ * Leaves out a replaced shift that overlaps one of `events`, which was entered since, or that is
+ * in `events` again because another device edited it later.
+ */
 export function listRestorableShifts(event, events) {
-  const replacedShifts = listReplacedShifts(event);
+  const replacedShifts = listReplacedShifts(event).filter(
+    (shift) => !events.some(({ id }) => id === shift.event.id),
+  );
   if (replacedShifts.length === 0) return [];
   const range = { startDate: addDaysToDate(event.start, -1), endDate: addDaysToDate(event.end, 1) };
   const conflicts = findShiftConflicts(replacedShifts, listShiftsInRange(events, range));

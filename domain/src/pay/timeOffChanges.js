@@ -11,12 +11,7 @@ import { planAllDayDateRemoval } from '../shifts/conflicts.js';
 import { getPaidMinutes } from '../shifts/hours.js';
 import { listErasedNotes, planNoteTransfer } from '../shifts/noteTransfer.js';
 import { addDaysToDate, countDaysBetween, listDates } from '../time/dates.js';
-import {
-  listReplacedShifts,
-  listRestorableShifts,
-  planShiftReplacement,
-  planShiftRestoration,
-} from './replacedShifts.js';
+import { listRestorableShifts, planShiftReplacement, planShiftRestoration } from './replacedShifts.js';
 import { isDateInRange, listShiftsInRange } from './shiftOccurrences.js';
 import { hasValidTimeOffDates, MAX_TIME_OFF_DAYS } from './timeOffForm.js';
 import { listCountedDates } from './timeOffSummary.js';
@@ -62,18 +57,17 @@ export function previewTimeOff(draft) {
   const isReplaced = (shift) => isInRange(shift) && !keptShiftKeys.includes(getOccurrenceKey(shift));
 
   const overlaps = listOverlaps(draft, range);
-  const editedEvents = occurrence ? [occurrence.event] : [];
-  const otherEvents = overlaps.map(({ event }) => event);
+  const previouslyReplacedShifts = [
+    ...(occurrence ? listRestorableShifts(occurrence.event, events) : []),
+    ...overlaps.flatMap(({ event }) => listRestorableShifts(event, events)).filter(isInRange),
+  ];
   const shifts = [
     ...listShiftsInRange(events, range).filter(isSingleDayShift),
-    ...[...editedEvents, ...otherEvents].flatMap(listReplacedShifts).filter(isInRange),
+    ...previouslyReplacedShifts.filter(isInRange),
   ].sort((first, second) => first.startMs - second.startMs);
 
   const replacedShifts = shifts.filter(isReplaced);
-  const restoredShifts = [
-    ...editedEvents.flatMap((event) => listRestorableShifts(event, events)),
-    ...otherEvents.flatMap((event) => listRestorableShifts(event, events)).filter(isInRange),
-  ].filter((shift) => !isReplaced(shift));
+  const restoredShifts = previouslyReplacedShifts.filter((shift) => !isReplaced(shift));
   const countsShiftDaysOnly = timeOff.countsShiftDaysOnly ?? replacedShifts.length > 0;
   return {
     shifts,

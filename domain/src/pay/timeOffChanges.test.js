@@ -275,6 +275,13 @@ describe('deleting time off', () => {
     assert.deepEqual(deleteTimeOff(records).events, deleteTimeOff(records).events);
   });
 
+  test('does not overwrite a replaced shift that another device moved later', () => {
+    const { events } = addTimeOff({ events: [buildShift({ id: 'shift', date: TUESDAY })] });
+    const movedShift = buildShift({ id: 'shift', date: '2027-01-20' });
+
+    assert.deepEqual(deleteTimeOff({ events: [...events, movedShift] }).events, [movedShift]);
+  });
+
   test('restores no shift over one that was entered since', () => {
     const { events } = addTimeOff({ events: [buildShift({ date: TUESDAY })] });
     const laterShift = buildShift({ date: TUESDAY, title: 'Cover', startTime: '09:00', endTime: '17:00' });

@@ -18,7 +18,7 @@ export const pay = {
     thisWeek: 'This week',
     thisMonth: 'This month',
     averageShift: 'Average shift',
-    upcoming: '%{hours} to come',
+    upcoming: '%{hours} to\u00A0come',
     chart: 'Hours of day and night shifts',
     shiftCounts: {
       day: { one: '1 day shift', other: '%{count} day shifts' },
@@ -65,11 +65,10 @@ export const pay = {
   },
   settings: {
     title: 'Pay and overtime',
-    jobs: 'Jobs',
-    otherCalendars: 'Other calendars',
+    calendars: 'Pay for each calendar',
     noPay: 'No pay set',
     hourlyRate: '%{amount} an hour',
-    overtime: 'Overtime after %{duration} in %{dayCount} days',
+    overtime: 'Overtime after %{duration}',
     addJob: 'Add another job',
     addJobHint: 'Each job has its own calendar',
     privacy: 'Your pay is never shared with friends.',

@@ -91,7 +91,7 @@ function StackedBar({ height, nightHeight }) {
 function AxisText(props) {
   return (
     <SecondaryText
-      variant="labelMedium"
+      variant="labelSmall"
       numberOfLines={1}
       adjustsFontSizeToFit
       maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}

@@ -1,4 +1,5 @@
 import { NIGHT_END_TIME, NIGHT_START_TIME } from '@daymoon/domain';
+import { View } from 'react-native';
 
 import { CalendarTile } from '../../../components/CalendarTile.js';
 import { ExpandableRows } from '../../../components/ExpandableRows.js';
@@ -19,11 +20,11 @@ export function HoursTotals({ detail: { minutesByKind, totalsByCalendar, totalsB
     <>
       <RowGroup title={t('pay.detail.byKind')}>
         {kinds.map((kind) => (
-          <ListRow
+          <DurationRow
             key={kind}
             title={t(`pay.detail.kinds.${kind}`)}
             subtitle={t(`pay.detail.kindHints.${kind}`, { nightRange })}
-            value={formatDuration(minutesByKind[kind])}
+            minutes={minutesByKind[kind]}
           />
         ))}
       </RowGroup>
@@ -60,12 +61,17 @@ function CalendarTotalsRow({ totals }) {
   );
 }
 
-function TotalsRow({ totals, ...rowProps }) {
+function TotalsRow({ totals: { shiftCount, paidMinutes }, ...rowProps }) {
   return (
-    <ListRow
-      subtitle={t('pay.shiftCount', { count: totals.shiftCount })}
-      value={formatDuration(totals.paidMinutes)}
-      {...rowProps}
-    />
+    <DurationRow subtitle={t('pay.shiftCount', { count: shiftCount })} minutes={paidMinutes} {...rowProps} />
+  );
+}
+
+function DurationRow({ left, title, subtitle, minutes }) {
+  const value = formatDuration(minutes);
+  return (
+    <View accessible role="group" aria-label={[title, subtitle, value].join(', ')}>
+      <ListRow left={left} title={title} subtitle={subtitle} value={value} />
+    </View>
   );
 }

@@ -2,7 +2,7 @@ import { getWorkOverview, isShift, WORK_CHART_WEEK_COUNT } from '@daymoon/domain
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
+import { Divider, useTheme } from 'react-native-paper';
 
 import { Button } from '../../../components/Button.js';
 import { RADIUS, SPACING } from '../../../constants/tokens.js';
@@ -103,6 +103,7 @@ function MonthPay({ total: { currency, subtotals, amountMinorUnits } }) {
         amountMinorUnits={amountMinorUnits}
         currency={currency}
       />
+      <Divider style={[styles.divider, { backgroundColor: colors.outline }]} />
       {subtotals.map((subtotal) => (
         <AmountRow
           key={subtotal.kind}
@@ -117,6 +118,7 @@ function MonthPay({ total: { currency, subtotals, amountMinorUnits } }) {
 
 const styles = StyleSheet.create({
   pay: { gap: SPACING.xs, padding: SPACING.md, borderRadius: RADIUS.field },
+  divider: { marginVertical: SPACING.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   action: { flexGrow: 1 },
 });
