@@ -108,6 +108,8 @@ export function planTimeOff(draft, context) {
     calendarId,
     title: kind === occurrence?.event.timeOffKind ? occurrence.event.title : TIME_OFF_TITLES[kind],
     isBusy: false,
+    // A later import would overwrite imported time off, and with it the replaced shifts.
+    ...(replacedShifts.length > 0 && { importKey: null }),
     timeOffKind: kind,
     timeOffDetails: {
       isPaid,

@@ -208,6 +208,12 @@ describe('editing time off', () => {
     assert.equal(formatShiftInitials(editTimeOff({ events }, values).events, MONDAY, 2), '-D');
   });
 
+  test('detaches imported time off from its import once it replaces a shift', () => {
+    const events = [buildTimeOff({ date: MONDAY, importKey: 'imported' }), buildShift({ date: TUESDAY })];
+
+    assert.equal(listTimeOff(editTimeOff({ events }))[0].importKey, null);
+  });
+
   test('changes one occurrence of imported recurring time off', () => {
     const events = [buildTimeOff({ date: MONDAY, recurrence: 'FREQ=WEEKLY' })];
 
