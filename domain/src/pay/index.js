@@ -1,7 +1,6 @@
 export { fromMinorUnits, getCurrencyDigits } from './money.js';
 export * from './payRulesForm.js';
 export { listRestorableShifts } from './replacedShifts.js';
-export { isDateInRange } from './shiftOccurrences.js';
 export { getUnitRange, SUBRANGE_UNITS } from './statsRanges.js';
 export * from './timeOffChanges.js';
 export * from './timeOffForm.js';

@@ -1,8 +1,8 @@
 // A line is `{ kind, minutes, rateMinorUnits, multiplier, amountMinorUnits }`.
 import { groupBy, sumBy } from '../collections.js';
+import { isDateInRange } from '../time/dates.js';
 import { calculateAmount } from './money.js';
 import { listShiftMinutes } from './shiftMinutes.js';
-import { isDateInRange } from './shiftOccurrences.js';
 
 /** The field of the pay rules that holds the hourly rate of each kind of line, in display order. */
 const RATE_FIELDS_BY_KIND = {

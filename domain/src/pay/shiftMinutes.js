@@ -1,9 +1,9 @@
 import { getPaidMinutes, getNightMinutes } from '../shifts/hours.js';
 import { MAX_OVERTIME_WINDOW_DAYS } from '../records/syncedSchemas.js';
-import { addDaysToDate, countDaysBetween, getWeekRange, MIN_DATE } from '../time/dates.js';
+import { addDaysToDate, countDaysBetween, getWeekRange, isDateInRange, MIN_DATE } from '../time/dates.js';
 import { getDurationMinutes, getOverlapMinutes } from '../time/intervals.js';
 import { getWindow } from '../time/zones.js';
-import { isDateInRange, listShiftsInRange } from './shiftOccurrences.js';
+import { listShiftsInRange } from './shiftOccurrences.js';
 
 const MONDAY = 1;
 

@@ -1,11 +1,7 @@
 import { isShift } from '../events/classification.js';
 import { expandEvents } from '../recurrence/expandEvents.js';
-import { addDaysToDate } from '../time/dates.js';
+import { addDaysToDate, isDateInRange } from '../time/dates.js';
 import { getWindow } from '../time/zones.js';
-
-export function isDateInRange(date, { startDate, endDate }) {
-  return date >= startDate && date < endDate;
-}
 
 /** Lists the occurrences of shifts whose start date, in their own zone, is in `range`. Ordered by start. */
 export function listShiftsInRange(events, range) {

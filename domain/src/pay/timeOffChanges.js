@@ -10,9 +10,9 @@ import { getOccurrenceKey } from '../recurrence/expandEvents.js';
 import { planAllDayDateRemoval } from '../shifts/conflicts.js';
 import { getPaidMinutes } from '../shifts/hours.js';
 import { listErasedNotes, planNoteTransfer } from '../shifts/noteTransfer.js';
-import { addDaysToDate, countDaysBetween, listDates } from '../time/dates.js';
+import { addDaysToDate, countDaysBetween, isDateInRange, listDates } from '../time/dates.js';
 import { listRestorableShifts, planShiftReplacement, planShiftRestoration } from './replacedShifts.js';
-import { isDateInRange, listShiftsInRange } from './shiftOccurrences.js';
+import { listShiftsInRange } from './shiftOccurrences.js';
 import { hasValidTimeOffDates, MAX_TIME_OFF_DAYS } from './timeOffForm.js';
 import { listCountedDates } from './timeOffSummary.js';
 

@@ -1,10 +1,9 @@
 import { sumBy } from '../collections.js';
 import { getOccurrenceSpan } from '../events/occurrenceChanges.js';
 import { expandEvents } from '../recurrence/expandEvents.js';
-import { listDates } from '../time/dates.js';
+import { isDateInRange, listDates } from '../time/dates.js';
 import { getWindow } from '../time/zones.js';
 import { listPaidTimeOff } from './payEstimate.js';
-import { isDateInRange } from './shiftOccurrences.js';
 
 /** Lists the dates of `range` that count as days of time off. */
 export function listCountedDates({ startDate, endDate }, timeOffDetails) {

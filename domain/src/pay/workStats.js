@@ -3,10 +3,11 @@
 // `night` are `{ shiftCount, paidMinutes }`. A shift counts wholly on its start date, and as day or night.
 import { groupBy, sumBy } from '../collections.js';
 import { getPaidMinutes, isNightShift } from '../shifts/hours.js';
+import { isDateInRange } from '../time/dates.js';
 import { getOverlapMinutes } from '../time/intervals.js';
 import { estimatePay, listPaidTimeOff } from './payEstimate.js';
 import { listShiftMinutes, prorateMinutes } from './shiftMinutes.js';
-import { isDateInRange, listShiftsInRange } from './shiftOccurrences.js';
+import { listShiftsInRange } from './shiftOccurrences.js';
 import { getUnitRange, listRecentWeeks, listSubranges } from './statsRanges.js';
 
 export const WORK_CHART_WEEK_COUNT = 12;

@@ -1,8 +1,9 @@
 // Time off stores a copy of each shift that it replaced. The copies of a rotation's shifts follow
 // that rotation, so time off pays and restores the shifts of the current pattern.
 import { listReplacedShifts, planShiftReplacement } from '../pay/replacedShifts.js';
-import { isDateInRange, listShiftsInRange } from '../pay/shiftOccurrences.js';
+import { listShiftsInRange } from '../pay/shiftOccurrences.js';
 import { createPutChange } from '../records/changes.js';
+import { isDateInRange } from '../time/dates.js';
 import { hasOverlap } from '../time/intervals.js';
 
 /** False for timed and recurring time off, which only an import creates. */

@@ -1,15 +1,11 @@
 // What the calendar draws for health logs. A `range` has an exclusive `endDate`.
 import { PERIOD_TYPE_ID, POOP_TYPE_ID } from '../records/builtInRecords.js';
-import { addDaysToDate, listDates } from '../time/dates.js';
+import { addDaysToDate, isDateInRange, listDates } from '../time/dates.js';
 import { getCycleInsights } from './cycleInsights.js';
 import { hasPeriodFlow } from './periods.js';
 import { getPoopLogDate, listPoopLogsInRange } from './poopLogs.js';
 
 const PREDICTED_PERIOD_COUNT = 6;
-
-function isInRange(date, { startDate, endDate }) {
-  return date >= startDate && date < endDate;
-}
 
 function listPredictedStartDates({ predictedStartDate, daysUntilPrediction, averageCycleDays }) {
   // Later starts depend on the overdue one, so they are unknown.
@@ -35,9 +31,9 @@ export function listPredictedFlowDates(periodLogs, today) {
 /** Returns a Map of date to `'logged'` or `'predicted'`. A log overrides the prediction for its date. */
 export function getPeriodMarks({ periodLogs, predictedDates }, range) {
   const marksByDate = new Map(
-    predictedDates.filter((date) => isInRange(date, range)).map((date) => [date, 'predicted']),
+    predictedDates.filter((date) => isDateInRange(date, range)).map((date) => [date, 'predicted']),
   );
-  for (const log of periodLogs.filter(({ date }) => isInRange(date, range))) {
+  for (const log of periodLogs.filter(({ date }) => isDateInRange(date, range))) {
     if (hasPeriodFlow(log)) marksByDate.set(log.date, 'logged');
     else marksByDate.delete(log.date);
   }
@@ -47,7 +43,7 @@ export function getPeriodMarks({ periodLogs, predictedDates }, range) {
 /** Returns a Map of date to the ids of the health types that have a log on it. */
 export function getHealthLogTypeIds({ periodLogs, poopLogs }, range) {
   const typeIdsByDate = new Map(
-    periodLogs.filter(({ date }) => isInRange(date, range)).map(({ date }) => [date, [PERIOD_TYPE_ID]]),
+    periodLogs.filter(({ date }) => isDateInRange(date, range)).map(({ date }) => [date, [PERIOD_TYPE_ID]]),
   );
   for (const date of new Set(listPoopLogsInRange(poopLogs, range).map(getPoopLogDate))) {
     typeIdsByDate.set(date, [...(typeIdsByDate.get(date) ?? []), POOP_TYPE_ID]);

@@ -38,6 +38,11 @@ export function countDaysBetween(startDate, endDate) {
   return toEpochDay(endDate) - toEpochDay(startDate);
 }
 
+/** `endDate` is exclusive. */
+export function isDateInRange(date, { startDate, endDate }) {
+  return date >= startDate && date < endDate;
+}
+
 /** Lists the dates from `startDate` up to the exclusive `endDate`. */
 export function listDates(startDate, endDate) {
   const startDay = toEpochDay(startDate);

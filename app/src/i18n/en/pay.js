@@ -1,7 +1,6 @@
 export const pay = {
   hourUnit: 'h',
   shiftCount: { one: '1 shift', other: '%{count} shifts' },
-  dayCount: { one: '1 day', other: '%{count} days' },
   units: { week: 'Week', month: 'Month', year: 'Year' },
   previous: { week: 'Previous week', month: 'Previous month', year: 'Previous year' },
   next: { week: 'Next week', month: 'Next month', year: 'Next year' },

@@ -32,7 +32,9 @@ export function AllowanceRow({ allowanceDays }) {
         icon="calendar-star"
         title={t('pay.overview.allowance')}
         value={
-          allowanceDays === null ? t('pay.overview.noAllowance') : t('pay.dayCount', { count: allowanceDays })
+          allowanceDays === null
+            ? t('pay.overview.noAllowance')
+            : t('common.dayCount', { count: allowanceDays })
         }
         onPress={openSheet}
       />

@@ -59,7 +59,7 @@ export function TimeOffOverviewScreen({ navigation }) {
           <ListRow
             icon="medical-bag"
             title={t('pay.overview.sickDays')}
-            value={t('pay.dayCount', { count: sickDays })}
+            value={t('common.dayCount', { count: sickDays })}
           />
         )}
       </RowGroup>
@@ -89,7 +89,7 @@ function EntryRow({ entry: { occurrence, kind, range, countedDates, paidMinutes 
   const { today } = useClock();
   const details = [
     t(`pay.timeOff.kinds.${kind}`),
-    t('pay.dayCount', { count: countedDates.length }),
+    t('common.dayCount', { count: countedDates.length }),
     paidMinutes > 0 && t('pay.overview.paidDuration', { duration: formatDuration(paidMinutes) }),
   ];
   return (
