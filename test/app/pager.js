@@ -5,11 +5,11 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { advanceTime } from './interactions.js';
 
+export const PAGER_LAYOUT_EVENT = { nativeEvent: { layout: { width: 374, height: 480 } } };
+
 /** Jest computes no layout, and a pager draws its neighbours and follows swipes only once it has a width. */
 export async function layOutPager() {
-  fireEvent(screen.getAllByTestId('swipePager').at(-1), 'layout', {
-    nativeEvent: { layout: { width: 374, height: 480 } },
-  });
+  fireEvent(screen.getAllByTestId('swipePager').at(-1), 'layout', PAGER_LAYOUT_EVENT);
   await advanceTime();
 }
 

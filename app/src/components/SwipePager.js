@@ -1,3 +1,4 @@
+import { getModulus } from '@daymoon/domain';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -19,6 +20,9 @@ const BACK_GESTURE_WIDTH = 20;
 const FLING_PROJECTION_SECONDS = 0.4;
 // `withTiming` jumps to its target when the system reduces motion.
 const SETTLE_ANIMATION = { duration: MOTION_DURATION_MS, easing: Easing.out(Easing.cubic) };
+
+// The current page and its two neighbours each occupy one of three reused views.
+const getViewIndex = (pageIndex) => getModulus(pageIndex, 3);
 
 /** `scrollX` is the strip's shared offset in points. `onRelease` receives the slot at which it settles. */
 function createPanGesture({ scrollX, pageWidth, currentSlot, minSlot, maxSlot, onRelease }) {
@@ -49,9 +53,10 @@ function EdgeButton({ label, style, onPress }) {
 
 /**
  * Shows page `index` of an integer range, with both neighbours drawn beside it.
- * `renderPage(pageIndex, isCurrent)` should return a memoized component. The pager is as tall as
- * its current page unless `style` sizes it. Omit `previousLabel` and `nextLabel` only on a screen
- * that has its own buttons for both.
+ * `renderPage(pageIndex, isCurrent)` should return a memoized component. A new page is rendered into
+ * the views of the page that it replaces, so a page that holds state needs a `key`. The pager is as
+ * tall as its current page unless `style` sizes it. Omit `previousLabel` and `nextLabel` only on a
+ * screen that has its own buttons for both.
  *
  * Pages occupy consecutive slots of a strip. A swipe moves only the strip, on the UI thread; a new
  * `index` from the parent changes only the pages in the slots, in React. Neither change depends on
@@ -79,6 +84,9 @@ export function SwipePager({
   const hasPrevious = index > minIndex;
   const hasNext = index < maxIndex;
   const offsets = [...(hasPrevious ? [-1] : []), 0, ...(hasNext ? [1] : [])];
+  // A constant order of views avoids detaching the visible one.
+  const renderedOffsets = pageWidth > 0 ? [...offsets] : [0];
+  renderedOffsets.sort((first, second) => getViewIndex(index + first) - getViewIndex(index + second));
 
   function selectSlot(slot) {
     if (slot === currentSlot) return;
@@ -105,9 +113,9 @@ export function SwipePager({
   return (
     <GestureDetector gesture={panGesture} touchAction="pan-y">
       <View testID="swipePager" collapsable={false} onLayout={updatePageWidth} style={[styles.pager, style]}>
-        {(pageWidth > 0 ? offsets : [0]).map((offset) => (
+        {renderedOffsets.map((offset) => (
           <Animated.View
-            key={index + offset}
+            key={getViewIndex(index + offset)}
             aria-hidden={offset !== 0}
             style={[
               offset === 0 ? styles.currentPage : styles.adjacentPage,

@@ -1,9 +1,10 @@
 import { isShift } from '../events/classification.js';
+import { isHabitCheckIn } from '../stats/habitCheckIns.js';
 import { addDaysToDate, listDates } from '../time/dates.js';
 import { getZonedDate } from '../time/zones.js';
 
 function isCheckIn(event, eventTypesById) {
-  return event.allDay && !event.isBusy && Boolean(eventTypesById.get(event.typeId)?.isHabit);
+  return Boolean(eventTypesById.get(event.typeId)?.isHabit) && isHabitCheckIn(event);
 }
 
 function getCategory({ event }, { isFirstDate, eventTypesById }) {

@@ -1,9 +1,10 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import { isShift } from '../events/classification.js';
+import { isDateInRange } from '../pay/shiftOccurrences.js';
 import { getPaidMinutes } from '../shifts/hours.js';
-import { countDaysBetween, getWeekRange } from '../time/dates.js';
-import { getWindow, getZonedDate } from '../time/zones.js';
+import { countDaysBetween } from '../time/dates.js';
+import { getZonedDate } from '../time/zones.js';
 
 // A start on a later date is counted down in minutes only when it is this close.
 const MAX_OVERNIGHT_COUNTDOWN_MINUTES = 12 * 60;
@@ -37,10 +38,9 @@ export function getCountdown({ event, startMs, endMs }, { nowMs, timeZone }) {
   return isImminent ? { status: 'imminent', minutes } : { status: 'later', dayCount };
 }
 
-/** Sums the paid minutes of the shifts that start in the week of `today`. */
-export function getWeekPaidMinutes(occurrences, { today, weekStart, timeZone }) {
-  const week = getWindow(getWeekRange(today, weekStart), timeZone);
+/** Sums the paid minutes of the shifts whose start date, in their own zone, is in `weekRange`. */
+export function getWeekPaidMinutes(occurrences, weekRange) {
   return occurrences
-    .filter(({ event, startMs }) => isShift(event) && startMs >= week.startMs && startMs < week.endMs)
+    .filter(({ event, date }) => isShift(event) && isDateInRange(date, weekRange))
     .reduce((totalMinutes, occurrence) => totalMinutes + getPaidMinutes(occurrence), 0);
 }

@@ -5,7 +5,7 @@ import { SPACING } from '../../constants/tokens.js';
 import { useClock } from '../../contexts/ClockContext.js';
 import { formatDate } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
-import { BLOCK_RADIUS } from './dimensions.js';
+import { BLOCK_RADIUS, getSpanFrame } from './dimensions.js';
 import { GridItem, GridItemText } from './GridItem.js';
 
 const LANE_HEIGHT = 24;
@@ -22,7 +22,6 @@ export function AllDayRow({ dates, blocks, onPressBlock }) {
   const { timeZone } = useClock();
   const spans = layOutDateSpans(blocks, { dates, timeZone });
   const laneCount = Math.max(0, ...spans.map((span) => span.laneCount));
-  const toPercentage = (dayCount) => `${(100 * dayCount) / dates.length}%`;
 
   return (
     <ScrollView nestedScrollEnabled alwaysBounceVertical={false} style={styles.row}>
@@ -32,10 +31,7 @@ export function AllDayRow({ dates, blocks, onPressBlock }) {
             key={block.key}
             label={describeBlock(block, dates.slice(start, end))}
             onPress={onPressBlock && (() => onPressBlock(block))}
-            style={[
-              styles.frame,
-              { top: laneIndex * LANE_HEIGHT, left: toPercentage(start), width: toPercentage(end - start) },
-            ]}
+            style={[styles.frame, getSpanFrame({ start, end }), { top: laneIndex * LANE_HEIGHT }]}
           >
             <View style={[styles.bar, { backgroundColor: block.backgroundColor }]}>
               <GridItemText color={block.textColor}>{block.title}</GridItemText>

@@ -14,7 +14,6 @@ import { TimedBlock } from './TimedBlock.js';
 const OVERLAY_BAR_WIDTH = 6;
 const MIN_BLOCK_HEIGHT = BLOCK_LINE_HEIGHT + 1;
 const MIN_MARK_HEIGHT = 4;
-// A screen reader can activate a column without touching any hour of it.
 const DEFAULT_HOUR = 9;
 
 function NowLine({ hourHeight }) {
@@ -37,16 +36,17 @@ function EmptySlots({ date, hourHeight, onPress }) {
     backgroundColor: colors.primaryContainer,
   };
 
-  function selectTouchedHour({ nativeEvent: { locationY = DEFAULT_HOUR * hourHeight } }) {
-    setHour(Math.min(23, Math.max(0, Math.floor(locationY / hourHeight))));
+  // A click, such as a screen reader's, has no `locationY`.
+  function getTouchedHour({ nativeEvent: { locationY } }) {
+    return locationY === undefined ? hour : Math.min(23, Math.max(0, Math.floor(locationY / hourHeight)));
   }
 
   return (
     <Pressable
       role="button"
       aria-label={t('calendar.week.addOnDate', { date: formatDate(date, 'weekdayDayMonth') })}
-      onPressIn={selectTouchedHour}
-      onPress={() => onPress(date, fromMinuteOfDay(hour * minutesInHour))}
+      onPressIn={(event) => setHour(getTouchedHour(event))}
+      onPress={(event) => onPress(date, fromMinuteOfDay(getTouchedHour(event) * minutesInHour))}
       style={StyleSheet.absoluteFill}
     >
       {({ pressed }) => pressed && <View style={[styles.highlight, highlightStyle]} />}
@@ -71,7 +71,7 @@ export function DayColumn({
   const overlaySegments = listSegments(overlayIntervals, MIN_MARK_HEIGHT);
 
   return (
-    <View style={styles.column}>
+    <View style={[styles.column, { borderColor: colors.outlineVariant }]}>
       {onPressEmptySlot && <EmptySlots date={date} hourHeight={hourHeight} onPress={onPressEmptySlot} />}
       {listSegments(freeSlots, MIN_MARK_HEIGHT).map((segment) => (
         <FreeSlot
@@ -109,7 +109,7 @@ export function DayColumn({
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1 },
+  column: { flex: 1, borderLeftWidth: StyleSheet.hairlineWidth },
   blocks: { flex: 1, pointerEvents: 'box-none' },
   blocksBesideOverlay: { marginRight: OVERLAY_BAR_WIDTH },
   overlayBar: {

@@ -25,14 +25,19 @@ export function GridItem({ label, onPress, hitSlop, style, children }) {
   );
 }
 
-/** One line of text inside a `GridItem`. */
-export function GridItemText({ color, isSecondary = false, children }) {
+/** Text inside a `GridItem`, clipped after `lineCount` lines. */
+export function GridItemText({ color, isSecondary = false, lineCount = 1, children }) {
   return (
     <Text
-      numberOfLines={1}
+      numberOfLines={lineCount}
       ellipsizeMode="clip"
       maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
-      style={[styles.text, isSecondary && styles.secondaryText, { color }]}
+      style={[
+        styles.text,
+        isSecondary && styles.secondaryText,
+        lineCount > 1 && styles.wrappedText,
+        { color },
+      ]}
     >
       {children}
     </Text>
@@ -48,5 +53,6 @@ const styles = StyleSheet.create({
     lineHeight: BLOCK_LINE_HEIGHT,
     letterSpacing: -0.2,
   },
+  wrappedText: { textAlign: 'center' },
   secondaryText: { fontFamily: FONT_FAMILIES.medium, fontSize: 10 },
 });

@@ -9,7 +9,7 @@ import { BLOCK_LINE_HEIGHT, BLOCK_RADIUS, getSegmentFrame } from './dimensions.j
 import { GridItem, GridItemText } from './GridItem.js';
 import { useSegmentLabel } from './useSegmentLabel.js';
 
-const MAX_LANES_WITH_TEXT = 2;
+const MAX_LANES_WITH_CONTENT = 2;
 
 /** Lists the lines under the title. "7:30 PM" becomes "7:30p", which fits the narrowest column. */
 function useTimeLines({ interval, startsEarlier, endsLater }) {
@@ -25,12 +25,17 @@ function useTimeLines({ interval, startsEarlier, endsLater }) {
 /** The part of a block that falls on `date`. It shows as many lines as its size allows. */
 export function TimedBlock({ segment, date, hourHeight, onPress }) {
   const label = useSegmentLabel(segment.interval.title, segment, date);
-  const { interval: block, laneIndex, laneCount } = segment;
+  const { interval: block, laneIndex, laneCount, startsEarlier } = segment;
   const { title, icon, backgroundColor, textColor } = block;
   const frame = getSegmentFrame(segment, hourHeight);
   const lineCount = Math.max(1, Math.floor((frame.height - 4) / BLOCK_LINE_HEIGHT));
-  const hasIcon = Boolean(icon) && lineCount > 1;
-  const timeLines = useTimeLines(segment).slice(0, laneCount > 1 ? 0 : lineCount - (hasIcon ? 2 : 1));
+  const hasContent = laneCount <= MAX_LANES_WITH_CONTENT;
+  const hasIcon = hasContent && Boolean(icon) && lineCount > 1;
+  const textLineCount = hasIcon ? lineCount - 1 : lineCount;
+  const timeLines = useTimeLines(segment).slice(0, laneCount > 1 ? 0 : textLineCount - 1);
+  // One line per word at most, so that a single long word is clipped instead of broken.
+  const titleLineCount =
+    laneCount > 1 ? 1 : Math.min(textLineCount - timeLines.length, title.split(' ').length);
   // Later blocks are drawn on top, so extending the touch target downwards never covers one.
   const hitSlop = { bottom: Math.max(0, (MIN_TOUCH_SIZE - frame.height) / 2) };
 
@@ -46,10 +51,19 @@ export function TimedBlock({ segment, date, hourHeight, onPress }) {
       ]}
     >
       <View
-        style={[styles.block, lineCount === 1 ? styles.singleLine : styles.multiLine, { backgroundColor }]}
+        style={[
+          styles.block,
+          startsEarlier && styles.continued,
+          lineCount === 1 ? styles.singleLine : styles.multiLine,
+          { backgroundColor },
+        ]}
       >
         {hasIcon && <Icon source={icon} size={BLOCK_LINE_HEIGHT} color={textColor} />}
-        {laneCount <= MAX_LANES_WITH_TEXT && <GridItemText color={textColor}>{title}</GridItemText>}
+        {hasContent && (
+          <GridItemText color={textColor} lineCount={titleLineCount}>
+            {title}
+          </GridItemText>
+        )}
         {timeLines.map((line, index) => (
           <GridItemText key={index} isSecondary color={textColor}>
             {line}
@@ -70,5 +84,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   singleLine: { justifyContent: 'center' },
-  multiLine: { paddingTop: 3 },
+  multiLine: { paddingVertical: 2 },
+  // The text stands at the end time, which stays in view when the early hours are scrolled away.
+  continued: { justifyContent: 'flex-end' },
 });

@@ -58,7 +58,13 @@ export function WeekGrid({
 
   return (
     <View style={scrollViewProps && styles.fill}>
-      <View style={styles.headings}>
+      <View
+        style={[
+          styles.headings,
+          scrollViewProps && styles.fixedHeadings,
+          { borderColor: colors.outlineVariant },
+        ]}
+      >
         <WeekHeader dates={dates} onPressDate={onPressDate} />
         {allDayBlocks.length > 0 && (
           <AllDayRow dates={dates} blocks={allDayBlocks} onPressBlock={onPressBlock} />
@@ -73,6 +79,7 @@ export function WeekGrid({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   headings: { paddingLeft: HOUR_AXIS_WIDTH, paddingRight: SPACING.xs },
+  fixedHeadings: { paddingBottom: 3, borderBottomWidth: 1 },
   timeGrid: {
     flexDirection: 'row',
     marginVertical: SPACING.sm,

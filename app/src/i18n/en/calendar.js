@@ -10,6 +10,7 @@ export const calendar = {
     title: 'No events yet — tap + to add one.',
     message: 'Work shifts? Add a whole month at once.',
   },
+  firstSync: { loading: 'Loading your calendar', failed: 'Calendar not loaded yet' },
   picker: {
     open: 'Choose month, %{month}',
     title: 'Go to month',
@@ -33,6 +34,8 @@ export const calendar = {
   week: {
     previous: 'Previous week',
     next: 'Next week',
+    title: 'Week of %{date}',
+    empty: { title: 'Nothing planned this week', message: 'Tap a time to add an event.' },
     addOnDate: 'New event on %{date}',
     timedBlock: '%{title}, %{date}, %{start} to %{end}',
     continuedBlock: '%{title}, %{date}, continued until %{end}',
@@ -65,7 +68,8 @@ export const calendar = {
     addTemplateShift: 'Add %{name}, %{times}',
     shiftAdded: '%{name} added',
     overlappingShiftAdded: '%{name} added. It overlaps another shift.',
+    timeOff: 'Time off',
     addTimeOff: 'Add time off',
-    empty: { title: 'Nothing planned', message: 'Tap + to add an event.' },
+    empty: { title: 'Nothing planned', message: 'Add an event' },
   },
 };

@@ -71,7 +71,7 @@ export function DayDetailScreen({ navigation, route }) {
         minIndex={toEpochDay(MIN_DATE)}
         maxIndex={toEpochDay(MAX_DATE)}
         onChangeIndex={(epochDay) => setDate(fromEpochDay(epochDay))}
-        renderPage={(epochDay) => <DayPage date={fromEpochDay(epochDay)} />}
+        renderPage={(epochDay) => <DayPage key={epochDay} date={fromEpochDay(epochDay)} />}
         style={styles.pager}
       />
     </Screen>

@@ -1,9 +1,11 @@
 import { addDaysToDate, getOccurrenceKey } from '@daymoon/domain';
+import { useNavigation } from '@react-navigation/native';
 import { Fragment, memo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { EmptyState } from '../../../components/EmptyState.js';
+import { IconTile } from '../../../components/IconTile.js';
+import { ListRow } from '../../../components/ListRow.js';
 import { FAB_SIZE } from '../../../components/Screen.js';
 import { RowGroup } from '../../../components/Section.js';
 import { SPACING } from '../../../constants/tokens.js';
@@ -20,6 +22,7 @@ import { ShiftCard } from './ShiftCard.js';
 
 /** Everything on one date. */
 export const DayPage = memo(function DayPage({ date }) {
+  const navigation = useNavigation();
   const summariesByDate = useDaySummaries({ startDate: date, endDate: addDaysToDate(date, 1) });
   const { shifts, continuedShifts, timeOff, events } = summariesByDate.get(date);
   const isWorkEnabled = useIsWorkEnabled();
@@ -33,12 +36,14 @@ export const DayPage = memo(function DayPage({ date }) {
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >
       {isEmpty && (
-        <EmptyState
-          icon="calendar-blank-outline"
-          title={t('calendar.day.empty.title')}
-          message={t('calendar.day.empty.message')}
-          style={styles.emptyState}
-        />
+        <RowGroup>
+          <ListRow
+            left={<IconTile icon="calendar-plus" />}
+            title={t('calendar.day.empty.title')}
+            subtitle={t('calendar.day.empty.message')}
+            onPress={() => navigation.navigate('EventEditor', { date })}
+          />
+        </RowGroup>
       )}
       {continuedShifts.length > 0 && (
         <RowGroup>
@@ -66,5 +71,4 @@ export const DayPage = memo(function DayPage({ date }) {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
-  emptyState: { flexGrow: 0, paddingVertical: SPACING.sm },
 });

@@ -40,16 +40,14 @@ function useCardTexts(occurrence, date) {
 }
 
 /** The gradient moves away from the text colour, so the contrast of the badge colours still holds. */
-function getCardColors({ colors }, { backgroundColor, textColor }) {
-  if (textColor === colors.onNightShift) {
-    return {
-      gradient: [backgroundColor, blendColors(colors.shadow, backgroundColor, 0.35)],
-      iconColor: colors.moon,
-    };
-  }
+function getCardColors({ dark, colors }, { backgroundColor, textColor }) {
+  const isNightFill = textColor === colors.onNightShift;
+  const hasLightText = isNightFill || (dark && textColor === colors.onFreeTime);
   return {
-    gradient: [blendColors(colors.onNightShift, backgroundColor, 0.3), backgroundColor],
-    iconColor: textColor,
+    gradient: hasLightText
+      ? [backgroundColor, blendColors(colors.shadow, backgroundColor, 0.35)]
+      : [blendColors(colors.onNightShift, backgroundColor, 0.3), backgroundColor],
+    iconColor: isNightFill ? colors.moon : textColor,
   };
 }
 
@@ -77,20 +75,20 @@ export function ShiftCard({ occurrence, date }) {
               {name}
             </Text>
             <Text
-              variant={uses24HourClock ? 'headlineLarge' : 'headlineMedium'}
+              variant={uses24HourClock ? 'headlineLarge' : 'headlineSmall'}
               maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
               style={{ color }}
             >
               {headline}
             </Text>
-            {details ? (
-              <Text variant="bodyMedium" style={{ color }}>
-                {details}
-              </Text>
-            ) : null}
           </View>
-          <Icon source={icon} size={48} color={iconColor} />
+          <Icon source={icon} size={44} color={iconColor} />
         </View>
+        {details ? (
+          <Text variant="bodyMedium" style={{ color }}>
+            {details}
+          </Text>
+        ) : null}
         {noteLine ? (
           <View style={[styles.row, styles.note, { borderColor: blendColors(color, backgroundColor, 0.2) }]}>
             <Icon source="lock-outline" size={16} color={color} />
@@ -106,8 +104,8 @@ export function ShiftCard({ occurrence, date }) {
 
 const styles = StyleSheet.create({
   pressed: { opacity: PRESSED_OPACITY },
-  card: { gap: SPACING.md, padding: SPACING.lg, borderRadius: RADIUS.card },
+  card: { gap: 2, padding: SPACING.lg, borderRadius: RADIUS.card },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   texts: { flex: 1, gap: 2 },
-  note: { paddingTop: SPACING.md, borderTopWidth: 1 },
+  note: { marginTop: 10, paddingTop: SPACING.md, borderTopWidth: 1 },
 });

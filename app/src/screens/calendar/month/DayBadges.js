@@ -1,15 +1,19 @@
+// Paper's `Icon` wraps this component in three more, which a grid full of badges pays for on every swipe.
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { Icon } from 'react-native-paper';
 
 import { FONT_FAMILIES, GRID_MAX_FONT_SCALE, RADIUS } from '../../../constants/tokens.js';
 
-// The height that two lines need: an icon above its text, or one badge above another.
-const MIN_TWO_LINE_HEIGHT = 30;
+const BADGE_GAP = 1.5;
 
-function Badge({ badge: { icon, text, backgroundColor, textColor }, isTall = false, style }) {
+/** Without `height` the badge shares its parent with another one. */
+const Badge = memo(function Badge({ icon, text, backgroundColor, textColor, isTall = false, height }) {
+  const frameStyle = height ? { ...styles.area, height } : styles.fill;
+
   return (
-    <View style={[styles.badge, !isTall && styles.inlineBadge, { backgroundColor }, style]}>
-      {icon && <Icon source={icon} size={isTall ? 15 : 10} color={textColor} testID={icon} />}
+    <View style={[styles.badge, !isTall && styles.inlineBadge, frameStyle, { backgroundColor }]}>
+      {icon && <MaterialCommunityIcons name={icon} size={isTall ? 15 : 11} color={textColor} testID={icon} />}
       {text && (
         <Text
           numberOfLines={1}
@@ -22,27 +26,34 @@ function Badge({ badge: { icon, text, backgroundColor, textColor }, isTall = fal
       )}
     </View>
   );
-}
+});
 
 /** The shifts and time off of one day. From the third on, the second badge counts the rest. */
-export function DayBadges({ badges, layout: { badgeAreaHeight: height }, style }) {
-  const hasTwoLines = height >= MIN_TWO_LINE_HEIGHT;
-  const areaStyle = [styles.area, { height }, style];
-  if (badges.length === 1) return <Badge badge={badges[0]} isTall={hasTwoLines} style={areaStyle} />;
+export function DayBadges({ badges, layout: { badgeAreaHeight: height, hasTwoBadgeLines, isNarrow } }) {
+  const [firstBadge, secondBadge] = badges;
+  // Beside an icon, a narrow cell has room for one letter.
+  const getInlineText = ({ text }) => (isNarrow ? [...text][0] : text);
+  if (!secondBadge) {
+    const text = hasTwoBadgeLines ? firstBadge.text : getInlineText(firstBadge);
+    return <Badge {...firstBadge} text={text} isTall={hasTwoBadgeLines} height={height} />;
+  }
 
-  const [firstBadge, secondBadge] = badges.map((badge) => (hasTwoLines ? badge : { ...badge, text: null }));
-  const overflowBadge = { ...secondBadge, icon: null, text: `+${badges.length - 1}` };
+  const getPairedText = (badge) => (hasTwoBadgeLines ? getInlineText(badge) : null);
   return (
-    <View style={[areaStyle, styles.pair, !hasTwoLines && styles.sideBySide]}>
-      <Badge badge={firstBadge} style={styles.fill} />
-      <Badge badge={badges.length > 2 ? overflowBadge : secondBadge} style={styles.fill} />
+    <View style={[styles.area, styles.pair, !hasTwoBadgeLines && styles.sideBySide, { height }]}>
+      <Badge {...firstBadge} text={getPairedText(firstBadge)} />
+      {badges.length === 2 ? (
+        <Badge {...secondBadge} text={getPairedText(secondBadge)} />
+      ) : (
+        <Badge {...secondBadge} icon={null} text={`+${badges.length - 1}`} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  area: { alignSelf: 'stretch', marginHorizontal: 1.5 },
-  pair: { gap: 1.5 },
+  area: { alignSelf: 'stretch', marginHorizontal: BADGE_GAP },
+  pair: { gap: BADGE_GAP },
   sideBySide: { flexDirection: 'row' },
   fill: { flex: 1 },
   badge: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: 2, borderRadius: RADIUS.badge },

@@ -1,60 +1,71 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
-import { Icon } from 'react-native-paper';
 
 import { getTintColor } from '../../../constants/colors.js';
-import { FONT_FAMILIES, GRID_MAX_FONT_SCALE, RADIUS } from '../../../constants/tokens.js';
+import { FONT_FAMILIES, RADIUS } from '../../../constants/tokens.js';
 import { DayBadges } from './DayBadges.js';
 
-const MAX_DOT_COUNT = 4;
+const MAX_MARK_COUNT = 5;
 
-function getCircleStyle({ isToday, period }, theme) {
-  if (isToday) return { backgroundColor: theme.colors.primary };
-  return period.isPredicted
-    ? { borderColor: period.color, borderWidth: 1, borderStyle: 'dashed' }
-    : { backgroundColor: getTintColor(theme, period.color) };
-}
-
-function getNumberStyle({ isToday, isOutsideMonth }, { colors }) {
-  if (isToday) return { color: colors.onPrimary, fontFamily: FONT_FAMILIES.bold };
+function getNumberAppearance({ isToday, isOutsideMonth, period }, theme) {
+  const { colors } = theme;
+  if (isToday)
+    return { color: colors.onPrimary, fontFamily: FONT_FAMILIES.bold, backgroundColor: colors.primary };
   if (isOutsideMonth) return { color: colors.onSurfaceVariant, fontFamily: FONT_FAMILIES.regular };
-  return { color: colors.onSurface, fontFamily: FONT_FAMILIES.medium };
+  if (!period) return { color: colors.onSurface };
+  return period.isPredicted
+    ? { color: colors.onSurface, borderColor: period.color, borderStyle: 'dashed' }
+    : { color: colors.onSurface, backgroundColor: getTintColor(theme, period.color) };
 }
 
-function DayNumber({ day, layout, theme }) {
-  const { isToday, period } = day;
-  const { isCompact, numberSize: size, numberMargin } = layout;
-  const frameStyle = { width: size, height: size, borderRadius: size / 2, marginVertical: numberMargin };
+/** The circle has a fixed size, so `numberFontSize` is already scaled and the line height is not. */
+function getNumberFrame({ numberSize: size, numberFontSize: fontSize, numberMargin: marginVertical }) {
+  return {
+    width: size,
+    height: size,
+    lineHeight: size - 2,
+    borderRadius: size / 2,
+    fontSize,
+    marginVertical,
+  };
+}
 
+const Dot = memo(function Dot({ color, size }) {
   return (
-    <View style={[styles.circle, frameStyle, (isToday || period) && getCircleStyle(day, theme)]}>
-      <Text
-        maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
-        style={[isCompact ? styles.compactNumber : styles.number, getNumberStyle(day, theme)]}
-      >
-        {Number(day.date.slice(8))}
-      </Text>
-      {period && (
-        <View style={styles.periodIcon}>
-          <Icon source={period.isPredicted ? 'water-outline' : 'water'} size={12} color={period.color} />
-        </View>
-      )}
-    </View>
+    <View
+      testID="typeDot"
+      style={{ width: size, height: size, borderRadius: size, backgroundColor: color }}
+    />
   );
-}
+});
 
-function TypeDots({ dotColors, layout, theme, style }) {
-  const size = layout.isCompact ? 5 : 7;
+/** A drop for a period day, then one dot per type. A plus sign replaces the dots that do not fit. */
+function TypeMarks({ day: { period, dotColors, isOutsideMonth }, layout: { dotSize, dotRowHeight }, theme }) {
+  const maxDotCount = period ? MAX_MARK_COUNT - 1 : MAX_MARK_COUNT;
+  const hasOverflow = dotColors.length > maxDotCount;
+  const visibleColors = hasOverflow ? dotColors.slice(0, maxDotCount - 1) : dotColors;
+
   return (
-    <View style={[styles.dots, { height: layout.dotRowHeight }, style]}>
-      {dotColors.slice(0, MAX_DOT_COUNT).map((backgroundColor, index) => (
-        <View
-          key={index}
-          testID="typeDot"
-          style={{ width: size, height: size, borderRadius: size, backgroundColor }}
+    <View style={[styles.marks, { height: dotRowHeight }, isOutsideMonth && styles.outsideMonth]}>
+      {period && (
+        <MaterialCommunityIcons
+          name={period.isPredicted ? 'water-outline' : 'water'}
+          size={dotSize + 6}
+          color={period.color}
+          style={styles.markIcon}
         />
+      )}
+      {visibleColors.map((color, index) => (
+        <Dot key={index} color={color} size={dotSize} />
       ))}
-      {dotColors.length > MAX_DOT_COUNT && (
-        <Icon source="plus-thick" size={size + 2} color={theme.colors.onSurfaceVariant} />
+      {hasOverflow && (
+        <MaterialCommunityIcons
+          name="plus-thick"
+          size={dotSize + 3}
+          color={theme.colors.onSurfaceVariant}
+          style={styles.markIcon}
+        />
       )}
     </View>
   );
@@ -62,8 +73,7 @@ function TypeDots({ dotColors, layout, theme, style }) {
 
 /** One day of the month grid. Three months of cells are mounted, so they take `theme` as a prop and use no hook. */
 export function DayCell({ day, layout, theme, onPress }) {
-  const { date, label, isToday, isOutsideMonth, badges, dotColors } = day;
-  const markStyle = isOutsideMonth && styles.outsideMonth;
+  const { date, label, isToday, badges } = day;
 
   return (
     <Pressable
@@ -73,21 +83,29 @@ export function DayCell({ day, layout, theme, onPress }) {
       onPress={() => onPress(date)}
       style={({ pressed }) => [styles.cell, pressed && { backgroundColor: theme.colors.surfaceVariant }]}
     >
-      <DayNumber day={day} layout={layout} theme={theme} />
-      {badges.length > 0 && <DayBadges badges={badges} layout={layout} style={markStyle} />}
-      {dotColors.length > 0 && (
-        <TypeDots dotColors={dotColors} layout={layout} theme={theme} style={markStyle} />
-      )}
+      <Text
+        allowFontScaling={false}
+        style={[styles.number, getNumberFrame(layout), getNumberAppearance(day, theme)]}
+      >
+        {Number(date.slice(8))}
+      </Text>
+      {badges.length > 0 && <DayBadges badges={badges} layout={layout} />}
+      <TypeMarks day={day} layout={layout} theme={theme} />
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   cell: { flex: 1, alignItems: 'center', borderRadius: RADIUS.badge },
+  number: {
+    fontFamily: FONT_FAMILIES.medium,
+    letterSpacing: -0.3,
+    textAlign: 'center',
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  marks: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  // The glyphs have blank margins, which would make them wider than a dot.
+  markIcon: { margin: -2 },
   outsideMonth: { opacity: 0.45 },
-  circle: { alignItems: 'center', justifyContent: 'center' },
-  number: { fontSize: 15 },
-  compactNumber: { fontSize: 12, letterSpacing: -0.3 },
-  periodIcon: { position: 'absolute', top: 0, right: -11 },
-  dots: { flexDirection: 'row', alignItems: 'center', gap: 2.5 },
 });

@@ -1,48 +1,43 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
+import { getSpanFrame } from '../../../components/weekGrid/dimensions.js';
 import { GridItemText } from '../../../components/weekGrid/GridItem.js';
 import { getTintColor } from '../../../constants/colors.js';
 import { SPACING } from '../../../constants/tokens.js';
+import { LINE_BAR_HEIGHT, TITLED_BAR_HEIGHT } from './cellLayout.js';
 
-const MIN_TITLED_HEIGHT = 15;
-const LINE_HEIGHT = 3;
-
-const toPercentage = (dayCount) => `${(100 * dayCount) / 7}%`;
-
-/** Draws multi-day events along the bottom of a week row: with their titles where `height` allows, else as lines. */
-export function EventBars({ bars, height }) {
+/**
+ * Draws multi-day events along the bottom of a week row: one lane as lines and, with `hasTitledBars`,
+ * one lane with titles above it. An event in a further lane is shown by its dots alone.
+ */
+export function EventBars({ bars, hasTitledBars }) {
   const theme = useTheme();
+  const lineLaneIndex = hasTitledBars ? 1 : 0;
 
-  return bars.map(({ title, color, start, end, laneIndex, laneCount }, index) => {
-    const laneHeight = height / laneCount;
-    const frame = {
-      left: toPercentage(start),
-      width: toPercentage(end - start),
-      bottom: (laneCount - laneIndex - 1) * laneHeight,
-      height: laneHeight,
-    };
-    return (
-      <View key={index} aria-hidden style={[styles.lane, frame]}>
-        {laneHeight >= MIN_TITLED_HEIGHT ? (
-          <View style={[styles.titledBar, { backgroundColor: getTintColor(theme, color) }]}>
-            <GridItemText color={theme.colors.onSurface}>{title}</GridItemText>
-          </View>
+  return bars
+    .filter(({ laneIndex }) => laneIndex <= lineLaneIndex)
+    .map((bar, index) => (
+      <View key={index} aria-hidden style={[styles.frame, getSpanFrame(bar)]}>
+        {bar.laneIndex === lineLaneIndex ? (
+          <View style={[styles.line, { backgroundColor: bar.color }]} />
         ) : (
-          <View style={[styles.line, { backgroundColor: color }]} />
+          <View style={[styles.titledBar, { backgroundColor: getTintColor(theme, bar.color) }]}>
+            <GridItemText color={theme.colors.onSurface}>{bar.title}</GridItemText>
+          </View>
         )}
       </View>
-    );
-  });
+    ));
 }
 
 const styles = StyleSheet.create({
-  lane: { position: 'absolute', paddingHorizontal: 1.5, pointerEvents: 'none' },
+  frame: { position: 'absolute', bottom: 0.5, paddingHorizontal: 1.5, pointerEvents: 'none' },
   titledBar: {
-    height: MIN_TITLED_HEIGHT,
+    height: TITLED_BAR_HEIGHT,
     justifyContent: 'center',
+    marginBottom: LINE_BAR_HEIGHT + 1,
     paddingHorizontal: SPACING.xs + 2,
     borderRadius: 5,
   },
-  line: { flex: 1, maxHeight: LINE_HEIGHT, borderRadius: LINE_HEIGHT },
+  line: { height: LINE_BAR_HEIGHT, borderRadius: LINE_BAR_HEIGHT },
 });

@@ -1,17 +1,23 @@
 import { getMonthRange, getMonth } from '@daymoon/domain';
 import { useNavigation } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
 import { Card } from '../../../components/Card.js';
 import { EmptyState } from '../../../components/EmptyState.js';
+import { IconTile } from '../../../components/IconTile.js';
 import { FAB_SIZE } from '../../../components/Screen.js';
 import { getShiftAppearance } from '../../../constants/colors.js';
 import { CONTROL_MAX_FONT_SCALE, RADIUS, SPACING } from '../../../constants/tokens.js';
 import { useClock } from '../../../contexts/ClockContext.js';
-import { useSnapshot } from '../../../contexts/StoreContext.js';
+import { useSession } from '../../../contexts/ServicesContext.js';
+import { useSnapshot, useStore } from '../../../contexts/StoreContext.js';
 import { t } from '../../../i18n/index.js';
+import { getCursor } from '../../../services/sync/syncState.js';
+import { useSyncStatus } from '../../account/useSyncStatus.js';
 import { useIsWorkEnabled } from '../useIsWorkEnabled.js';
+import { SummaryButton } from './SummaryButton.js';
 import { UpcomingSummary } from './UpcomingSummary.js';
 
 // Below this window height the illustrated empty state would leave the rows too short to tap.
@@ -25,6 +31,12 @@ function useHasEntries() {
   return (
     events.findEvents(currentRange).length > 0 || snapshots.some(({ getRecords }) => getRecords().length > 0)
   );
+}
+
+function useIsAwaitingFirstSync() {
+  const store = useStore();
+  const hasCursor = useSyncExternalStore(store.subscribe, () => getCursor(store) !== null);
+  return Boolean(useSession().user) && !hasCursor;
 }
 
 function ShiftTile({ isNight, style }) {
@@ -61,22 +73,45 @@ function EmptyCalendar({ month }) {
   );
 }
 
-/** What stands under the month, beside the "+" button: the next shift, or the empty state. */
-export function MonthFooter({ month }) {
-  const hasEntries = useHasEntries();
-  const { height, fontScale } = useWindowDimensions();
+/** Replaces the empty state until an account's records arrive, so that they do not look lost. */
+function FirstSyncSummary() {
+  const navigation = useNavigation();
+  const { kind, title } = useSyncStatus();
+  const isSyncing = kind === 'syncing';
 
-  if (!hasEntries && height / fontScale >= MIN_ILLUSTRATED_HEIGHT) return <EmptyCalendar month={month} />;
+  return (
+    <SummaryButton
+      tile={<IconTile icon={isSyncing ? 'cloud-download-outline' : 'cloud-off-outline'} />}
+      name={t(isSyncing ? 'calendar.firstSync.loading' : 'calendar.firstSync.failed')}
+      details={[title]}
+      onPress={() => navigation.navigate('Account')}
+    />
+  );
+}
+
+function CompactEmptyCalendar() {
   return (
     <Card style={styles.card}>
-      {hasEntries ? (
-        <UpcomingSummary />
-      ) : (
-        <Text variant="titleSmall" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE} style={styles.emptyText}>
-          {t('calendar.empty.title')}
-        </Text>
-      )}
+      <Text variant="titleSmall" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE} style={styles.emptyText}>
+        {t('calendar.empty.title')}
+      </Text>
     </Card>
+  );
+}
+
+/** What stands under the month, beside the "+" button: the next shift, the first sync or the empty state. */
+export function MonthFooter({ month }) {
+  const hasEntries = useHasEntries();
+  const isAwaitingFirstSync = useIsAwaitingFirstSync();
+  const { height, fontScale } = useWindowDimensions();
+
+  if (hasEntries || isAwaitingFirstSync) {
+    return <Card style={styles.card}>{hasEntries ? <UpcomingSummary /> : <FirstSyncSummary />}</Card>;
+  }
+  return height / fontScale >= MIN_ILLUSTRATED_HEIGHT ? (
+    <EmptyCalendar month={month} />
+  ) : (
+    <CompactEmptyCalendar />
   );
 }
 

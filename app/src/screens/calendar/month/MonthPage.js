@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
+import { useIsNarrowScreen } from '../useTextWidth.js';
 import { getCellLayout, GRID_PADDING } from './cellLayout.js';
 import { DayCell } from './DayCell.js';
 import { EventBars } from './EventBars.js';
@@ -13,7 +14,9 @@ export const MonthPage = memo(function MonthPage({ month, height }) {
   const navigation = useNavigation();
   const theme = useTheme();
   const weeks = useMonthWeeks(month);
-  const layout = getCellLayout(height / weeks.length);
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
+  const layout = getCellLayout({ rowHeight: height / weeks.length, fontScale, isNarrow });
   const openDay = (date) => navigation.navigate('DayDetail', { date });
 
   return weeks.map(({ days, bars }, weekIndex) => (
@@ -21,7 +24,7 @@ export const MonthPage = memo(function MonthPage({ month, height }) {
       {days.map((day, dayIndex) => (
         <DayCell key={dayIndex} day={day} layout={layout} theme={theme} onPress={openDay} />
       ))}
-      {bars.length > 0 && <EventBars bars={bars} height={layout.barAreaHeight} />}
+      {bars.length > 0 && <EventBars bars={bars} hasTitledBars={layout.hasTitledBars} />}
     </View>
   ));
 });

@@ -45,21 +45,35 @@ export function useMonthWeeks(month) {
     return eventType ? getAccentColor(theme, eventType.color) : theme.colors.onSurfaceVariant;
   }
 
+  function createBadge(occurrence, isOutsideMonth) {
+    const { icon, backgroundColor, textColor } = getWorkAppearance(theme, occurrence, templatesById);
+    return {
+      icon,
+      text: getBadgeText(occurrence.event),
+      backgroundColor: isOutsideMonth ? theme.colors.surfaceVariant : backgroundColor,
+      textColor: isOutsideMonth ? theme.colors.onSurfaceVariant : textColor,
+    };
+  }
+
   function createDay(date) {
     const summary = summariesByDate.get(date);
     const periodMark = periodMarksByDate.get(date);
     const healthTypeIds = healthTypeIdsByDate.get(date) ?? [];
     const isToday = date === today;
+    const isOutsideMonth = getMonth(date) !== month;
+    // On a period day the drop replaces that type's dot.
+    const dotTypeIds = [...getDayTypeIds(summary), ...healthTypeIds].filter(
+      (typeId) => !periodMark || typeId !== PERIOD_TYPE_ID,
+    );
     return {
       date,
       isToday,
-      isOutsideMonth: getMonth(date) !== month,
+      isOutsideMonth,
       label: describeDay({ date, isToday, summary, periodMark, healthTypeIds }, formatInstant),
-      badges: [...summary.shifts, ...summary.timeOff].map((occurrence) => ({
-        ...getWorkAppearance(theme, occurrence, templatesById),
-        text: getBadgeText(occurrence.event),
-      })),
-      dotColors: [...getDayTypeIds(summary), ...healthTypeIds].map(getTypeColor),
+      badges: [...summary.shifts, ...summary.timeOff].map((occurrence) =>
+        createBadge(occurrence, isOutsideMonth),
+      ),
+      dotColors: dotTypeIds.map(getTypeColor),
       period: periodMark && { isPredicted: periodMark === 'predicted', color: getTypeColor(PERIOD_TYPE_ID) },
     };
   }

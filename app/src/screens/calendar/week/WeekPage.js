@@ -12,6 +12,7 @@ import { useRecordsById } from '../../../contexts/StoreContext.js';
 import { openOccurrence } from '../openOccurrence.js';
 import { useDaySummaries } from '../useDaySummaries.js';
 import { getWorkAppearance } from '../workAppearance.js';
+import { EmptyWeekHint } from './EmptyWeekHint.js';
 
 /** Returns the week's blocks. Habit check-ins take no time, so they have none. */
 function useWeekBlocks(startDate) {
@@ -49,24 +50,28 @@ const OwnWeekGrid = memo(function OwnWeekGrid({
   onScrollEnd,
 }) {
   const navigation = useNavigation();
+  const blocks = useWeekBlocks(startDate);
   const reportScrollY = ({ nativeEvent }) => onScrollEnd(nativeEvent.contentOffset.y);
 
   return (
-    <WeekGrid
-      startDate={startDate}
-      blocks={useWeekBlocks(startDate)}
-      hourHeight={hourHeight}
-      scrollViewProps={{
-        ref: scrollViewRef,
-        contentContainerStyle: styles.scrollContent,
-        onContentSizeChange: () => scrollViewRef.current?.scrollTo({ y: initialScrollY, animated: false }),
-        onScrollEndDrag: reportScrollY,
-        onMomentumScrollEnd: reportScrollY,
-      }}
-      onPressDate={(date) => navigation.navigate('DayDetail', { date })}
-      onPressBlock={({ occurrence }) => openOccurrence(navigation, occurrence)}
-      onPressEmptySlot={(date, startTime) => navigation.navigate('EventEditor', { date, startTime })}
-    />
+    <>
+      <WeekGrid
+        startDate={startDate}
+        blocks={blocks}
+        hourHeight={hourHeight}
+        scrollViewProps={{
+          ref: scrollViewRef,
+          contentContainerStyle: styles.scrollContent,
+          onContentSizeChange: () => scrollViewRef.current?.scrollTo({ y: initialScrollY, animated: false }),
+          onScrollEndDrag: reportScrollY,
+          onMomentumScrollEnd: reportScrollY,
+        }}
+        onPressDate={(date) => navigation.navigate('DayDetail', { date })}
+        onPressBlock={({ occurrence }) => openOccurrence(navigation, occurrence)}
+        onPressEmptySlot={(date, startTime) => navigation.navigate('EventEditor', { date, startTime })}
+      />
+      {blocks.length === 0 && <EmptyWeekHint />}
+    </>
   );
 });
 

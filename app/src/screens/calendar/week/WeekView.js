@@ -9,7 +9,7 @@ import { t } from '../../../i18n/index.js';
 import { WeekPage } from './WeekPage.js';
 
 // The header, the toolbar, the day headings, the margins and the tab bar.
-const HEIGHT_AROUND_HOURS = 256;
+const HEIGHT_AROUND_HOURS = 260;
 const MIN_HOUR_HEIGHT = 20;
 // The first visible hour on a screen that is too short for a whole day.
 const FIRST_VISIBLE_HOUR = 6;
@@ -32,6 +32,7 @@ export function WeekView({ date, onChangeWeek }) {
       onChangeIndex={(index) => onChangeWeek(fromWeekIndex(index, weekStart))}
       renderPage={(index, isCurrent) => (
         <WeekPage
+          key={index}
           startDate={fromWeekIndex(index, weekStart)}
           hourHeight={hourHeight}
           isCurrent={isCurrent}
