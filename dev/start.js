@@ -1,7 +1,7 @@
 // `npm run dev`: starts the seeded API, Expo for devices, and Expo for the browser preview.
 import { spawn } from 'node:child_process';
+import { createRequire } from 'node:module';
 
-import { lanNetwork } from 'lan-network';
 import qrCode from 'qrcode-terminal';
 
 import { getExpoCommand } from './expoCli.js';
@@ -9,6 +9,10 @@ import { seedServer } from './seed/seedServer.js';
 import { TEST_LOGINS, TEST_PASSWORD } from './seed/testLogins.js';
 import { ensureDatabase, getDatabaseUrl } from './server/database.js';
 import { startDevServer } from './server/startDevServer.js';
+
+// lan-network has no ES module entry point.
+const require = createRequire(import.meta.url);
+const { lanNetwork } = require('lan-network');
 
 const PORT = process.env.PORT ?? '3000';
 const EXPO_PORT = process.env.EXPO_PORT ?? '8081';
