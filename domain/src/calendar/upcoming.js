@@ -1,9 +1,8 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import { isShift } from '../events/classification.js';
-import { isDateInRange } from '../pay/shiftOccurrences.js';
 import { getPaidMinutes } from '../shifts/hours.js';
-import { countDaysBetween } from '../time/dates.js';
+import { countDaysBetween, isDateInRange } from '../time/dates.js';
 import { getZonedDate } from '../time/zones.js';
 
 // A start on a later date is counted down in minutes only when it is this close.
