@@ -13,6 +13,7 @@ const TRANSFORMED_PACKAGES = [
 
 function createProject(platform) {
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/app', '<rootDir>/test/acceptance'],
     testMatch: ['**/*.test.js'],

@@ -2,15 +2,15 @@ import { useClock } from '../contexts/ClockContext.js';
 import { useServices } from '../contexts/ServicesContext.js';
 import { formatClockTime, formatShortDate } from '../i18n/format.js';
 
-/** Edits a `YYYY-MM-DD` value with the platform's picker. `text` replaces the formatted value. */
-export function DateField({ label, value, text, onChange }) {
+/** Edits a `YYYY-MM-DD` value with the platform's picker. */
+export function DateField({ label, value, onChange }) {
   const { DateTimeField } = useServices().adapters;
   const { today } = useClock();
   return (
     <DateTimeField
       mode="date"
       label={label}
-      text={text ?? formatShortDate(value, today)}
+      text={formatShortDate(value, today)}
       value={value}
       onChange={onChange}
     />

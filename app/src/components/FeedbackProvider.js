@@ -9,17 +9,16 @@ import { ChoiceDialog } from './ChoiceDialog.js';
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
 
-// Clears the tab bar and the "+" button above it.
-const SNACKBAR_BOTTOM_OFFSET = 132;
-
 /** Implements `useFeedback`, and draws its dialog and snackbar above the screens. */
 export function FeedbackProvider({ children }) {
   const [snackbar, setSnackbar] = useState({ id: 0, isVisible: false });
+  const [snackbarOffset, setSnackbarOffset] = useState(0);
   const [dialogs, setDialogs] = useState([]);
   const [dialog] = dialogs;
 
   const feedback = useMemo(
     () => ({
+      setSnackbarOffset,
       showSnackbar({ message, action }) {
         // iOS has no live regions.
         if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
@@ -54,7 +53,7 @@ export function FeedbackProvider({ children }) {
         action={snackbar.isVisible ? snackbar.action : undefined}
         duration={snackbar.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
         onDismiss={hideSnackbar}
-        wrapperStyle={styles.snackbarWrapper}
+        wrapperStyle={{ bottom: snackbarOffset, paddingBottom: 0 }}
         style={styles.snackbar}
       >
         {snackbar.message}
@@ -66,6 +65,5 @@ export function FeedbackProvider({ children }) {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  snackbarWrapper: { bottom: SNACKBAR_BOTTOM_OFFSET },
   snackbar: { borderRadius: RADIUS.field },
 });

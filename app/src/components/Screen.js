@@ -1,12 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { NavigationContext } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useContext } from 'react';
+import { useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { FAB, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../constants/tokens.js';
+import { SnackbarAnchor } from './SnackbarAnchor.js';
 
 export const FAB_SIZE = 56;
 
@@ -26,10 +28,14 @@ export function Screen({
 }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isInsideTabs = useContext(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = isInsideTabs ? 0 : insets.bottom;
+  const isInsideNavigator = useContext(NavigationContext) !== undefined;
+  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomInset = tabBarHeight > 0 ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
-  const scrollPadding = contentInset + SPACING.xl + (addAction ? FAB_SIZE + SPACING.sm : 0);
+  const fabInset = addAction ? FAB_SIZE + SPACING.md : 0;
+  const scrollPadding = contentInset + fabInset + SPACING.xl;
+  const snackbarOffset = tabBarHeight + (footer ? footerHeight : bottomInset) + fabInset;
 
   return (
     <LinearGradient
@@ -37,6 +43,7 @@ export function Screen({
       locations={[0, 0.3]}
       style={[styles.fill, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
+      {isInsideNavigator && <SnackbarAnchor offset={snackbarOffset} />}
       {header}
       <View style={styles.fill}>
         {isScrollable ? (
@@ -64,6 +71,7 @@ export function Screen({
       </View>
       {footer && (
         <View
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           style={[
             styles.footer,
             {

@@ -6,7 +6,7 @@ import { t } from '../i18n/index.js';
 import { IconButton } from './IconButton.js';
 
 /** Minus and plus buttons for an integer, with an optional `text` between them. */
-export function Stepper({ label, text, value, min, max, step = 1, onChange }) {
+export function Stepper({ label, text, value, min, max, onChange }) {
   const { colors } = useTheme();
   return (
     <View style={styles.stepper}>
@@ -15,7 +15,7 @@ export function Stepper({ label, text, value, min, max, step = 1, onChange }) {
         color={colors.primary}
         label={t('common.decrease', { label })}
         disabled={value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
+        onPress={() => onChange(Math.max(min, value - 1))}
       />
       {text ? (
         <Text
@@ -32,7 +32,7 @@ export function Stepper({ label, text, value, min, max, step = 1, onChange }) {
         color={colors.primary}
         label={t('common.increase', { label })}
         disabled={value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
+        onPress={() => onChange(Math.min(max, value + 1))}
       />
     </View>
   );

@@ -1,3 +1,5 @@
+import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Badge, Icon, Text, useTheme } from 'react-native-paper';
 
@@ -48,6 +50,7 @@ function TabButton({ icon, label, badgeCount, isActive, onPress }) {
 
 export function TabBar({ state, descriptors, navigation, insets }) {
   const { colors } = useTheme();
+  const setTabBarHeight = useContext(BottomTabBarHeightCallbackContext);
 
   function selectTab(route) {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -57,6 +60,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
   return (
     <View
       role="tablist"
+      onLayout={({ nativeEvent }) => setTabBarHeight(nativeEvent.layout.height)}
       style={[
         styles.bar,
         { backgroundColor: colors.surface, borderColor: colors.outlineVariant, paddingBottom: insets.bottom },
