@@ -172,6 +172,14 @@ describe('a rotation', () => {
     expect(getRecords('shiftTemplates').at(-1).label).toBe('24 h');
   });
 
+  test('is built by extending the pattern and setting a run of days', async () => {
+    await launchAndPress(['Add shifts', 'New rotation']);
+
+    await pressControls('Make it 2 weeks', 'Day 9', 'Increase Days in a row', 'Late', 'Save');
+
+    expect(formatStoredShifts(TODAY, 18)).toBe('DDNN----LL----DDNN');
+  });
+
   test('takes another preset from today', async () => {
     await launchAndPress(['Shifts', ROTATION_NAME, '4 on, 4 off', 'Save'], ROTATION_RECORDS);
 

@@ -1,4 +1,11 @@
-import { addDaysToDate, getChangeDate, getMonth, getMonthRange, hasPatternChanged } from '@daymoon/domain';
+import {
+  addDaysToDate,
+  getChangeDate,
+  getLaterDate,
+  getMonth,
+  getMonthRange,
+  hasPatternChanged,
+} from '@daymoon/domain';
 
 import { DateField } from '../../../components/DateTimeFields.js';
 import { IconButton } from '../../../components/IconButton.js';
@@ -13,7 +20,7 @@ function getLastDateOfMonth(date) {
 
 /** `onChangeDate(name, date)` sets `firstDate`, `lastDate` or `fromDate`. */
 export function RotationDateRows({ draft, lastDateError, onChangeDate }) {
-  const { rotation, previousRotation, fromDate } = draft;
+  const { rotation, previousRotation, fromDate, today } = draft;
   const changeDate = getChangeDate(draft);
   const setLastDate = (date) => onChangeDate('lastDate', date);
 
@@ -45,7 +52,7 @@ export function RotationDateRows({ draft, lastDateError, onChangeDate }) {
           <ValueButton
             label={t('shifts.rotation.ends')}
             text={t('shifts.rotation.never')}
-            onPress={() => setLastDate(getLastDateOfMonth(changeDate))}
+            onPress={() => setLastDate(getLastDateOfMonth(getLaterDate(changeDate, today)))}
           />
         )}
       </ListRow>
