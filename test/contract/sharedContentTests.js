@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { buildShift } from '../support/records.js';
+import { buildReplacedShift, buildShift } from '../support/records.js';
 import { editRecord, getBuiltInRecord } from '../support/server/createTestClient.js';
 
 const WORK_CALENDAR = getBuiltInRecord('calendars', 'work');
@@ -35,7 +35,7 @@ const TIME_OFF = buildShift({
   title: 'Sick day',
   shiftLabel: 'Sick',
   timeOffKind: 'sick',
-  timeOffDetails: { isPaid: true, replacedShifts: [] },
+  timeOffDetails: { isPaid: true, replacedShifts: [buildReplacedShift({ payMultiplier: 2 })] },
 });
 
 export function defineSharedContentTests(api) {
@@ -87,7 +87,10 @@ export function defineSharedContentTests(api) {
   });
 
   test('time off reveals neither its kind nor its pay', async () => {
-    assert.doesNotMatch(JSON.stringify(await shareBatch({ events: [TIME_OFF] })), /sick|timeOff|paid/i);
+    assert.doesNotMatch(
+      JSON.stringify(await shareBatch({ events: [TIME_OFF] })),
+      /sick|timeOff|paid|pay|replaced/i,
+    );
   });
 
   for (const [description, batch, detailLevel] of [
