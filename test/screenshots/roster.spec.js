@@ -82,7 +82,7 @@ const QUESTION_FILES = [
 test('the less common questions', async ({ openApp }) => {
   const page = await openImport(openApp);
   await chooseFile(page, 'Empty calendar.ics', buildIcs());
-  await captureScreen(page, 'roster-no-shifts', 'No shifts in this file');
+  await captureScreen(page, 'roster-no-shifts', 'No shifts to import');
   for (const { name, title, lines } of QUESTION_FILES) {
     await chooseFile(page, 'rota.csv', lines.join('\n'), 'Choose another file');
     await captureScreen(page, `roster-question-${name}`, title);
@@ -136,7 +136,7 @@ test('very many people and very long text', async ({ openApp }) => {
     'RRULE:FREQ=WEEKLY;INTERVAL=2',
   );
   await chooseFile(page, `${longName}.ics`, buildIcs(longEvent), 'Choose another file');
-  await captureScreen(page, 'roster-expanded-series', '1 repeat becomes single events');
+  await captureScreen(page, 'roster-expanded-series', 'added day by day');
   await pressControls(page, 'Friday 22 January');
   await scrollToEnd(page);
   await captureScreen(page, 'roster-adjusted', 'Adjusted to fit');

@@ -99,7 +99,7 @@ export class RosterBuilder {
   }
 
   /** Adds one event. `fields` has at least `title`, `allDay`, `start`, `end` and `tz`. */
-  addEvent(fields, { identity, noteText = '', originalDate = null }) {
+  addEvent(fields, { identity, rowNumber, noteText = '', originalDate = null }) {
     const identityCount = this.#countsByIdentity.get(identity) ?? 0;
     const event = {
       updatedAt: BUILT_IN_UPDATED_AT,
@@ -111,7 +111,10 @@ export class RosterBuilder {
       title: normalizeLine(fields.title),
     };
     event.importKey = createImportKey(event.id, event);
-    if (this.#contentHashes.has(getContentHash(event))) throw new EntryError('duplicate');
+    if (this.#contentHashes.has(getContentHash(event))) {
+      this.addSkippedEntry({ reason: 'duplicate', rowNumber, title: event.title, date: getStartDate(event) });
+      return;
+    }
     assertEventCount(this.#events.length + 1);
 
     this.#events.push(event);

@@ -111,7 +111,7 @@ export const roster = {
       title: 'Which of these are your shifts?',
       hint: 'This file has several shifts side by side in each row.',
       label: 'Your columns',
-      untitled: 'Only set %{number}',
+      untitled: 'Only shift %{number} in each row',
       options: { all: 'All of them' },
     },
     midnightRange: {
@@ -181,19 +181,20 @@ export const roster = {
     imported: '%{summary} imported',
     updated: 'Roster updated: %{summary}',
     notesUpdated: 'Notes updated',
+    emptyTitle: 'No shifts to import',
+    emptyMessage: 'Check that this is the right file.',
     notices: {
       upToDate: { title: 'Already up to date', message: 'This calendar has everything in the file.' },
-      noShifts: {
-        title: 'No shifts in this file',
-        message: 'Check the details below, or choose another file.',
-      },
       unreadable: {
         title: { one: '1 entry could not be read', other: '%{count} entries could not be read' },
         message: 'See why under Skipped.',
       },
       expandedSeries: {
-        title: { one: '1 repeat becomes single events', other: '%{count} repeats become single events' },
-        message: 'Daymoon cannot repeat events this way, so it adds them up to two years ahead.',
+        title: {
+          one: '1 repeating event is added day by day',
+          other: '%{count} repeating events are added day by day',
+        },
+        message: 'Daymoon has no such repeat, so it adds the dates up to two years ahead.',
       },
       lostNotes: {
         title: { one: '1 of your notes will be removed', other: '%{count} of your notes will be removed' },

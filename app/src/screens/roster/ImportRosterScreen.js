@@ -53,7 +53,13 @@ export function ImportRosterScreen() {
   );
   if (!question) {
     return (
-      <PreviewStep roster={roster} target={target} sourceRows={sourceRows} onChangeTarget={updateTarget} />
+      <PreviewStep
+        roster={roster}
+        target={target}
+        sourceRows={sourceRows}
+        onChangeTarget={updateTarget}
+        onChangeFile={chooseOtherFile}
+      />
     );
   }
 

@@ -17,8 +17,8 @@ export function PreviewNotices({ plan, notices }) {
 
   return (
     <>
-      {changes.length === 0 && unreadableCount === 0 && (
-        <PreviewNotice severity="info" name={isComplete ? 'upToDate' : 'noShifts'} />
+      {changes.length === 0 && unreadableCount === 0 && isComplete && (
+        <PreviewNotice severity="info" name="upToDate" />
       )}
       {unreadableCount > 0 && <PreviewNotice name="unreadable" count={unreadableCount} />}
       {changes.length > 0 && expandedSeriesCount > 0 && (

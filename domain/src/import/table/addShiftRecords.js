@@ -92,19 +92,19 @@ function addTimedEvent(record, getZonedInterval, fields, context) {
   context.builder.addInterval(
     interval,
     { allDay: false, tz: timeZone === 'UTC' ? context.timeZone : timeZone, ...fields, breakMinutes },
-    { identity: `start:${interval.startMs}`, noteText: record.noteText },
+    { identity: `start:${interval.startMs}`, rowNumber: record.rowNumber, noteText: record.noteText },
   );
 }
 
 /** The end date is the last day, except that calendar programs write the following midnight. */
-function addAllDayEvent({ date, endDate, endText, noteText }, fields, { builder, timeZone }) {
+function addAllDayEvent({ rowNumber, date, endDate, endText, noteText }, fields, { builder, timeZone }) {
   const isEndExclusive = endDate > date && parseTime(endText)?.minuteOfDay === 0;
   const exclusiveEndDate = isEndExclusive ? endDate : addDaysToDate(endDate ?? date, 1);
   if (exclusiveEndDate <= date) throw new EntryError('endBeforeStart');
   builder.addInterval(
     { startMs: Date.parse(date), endMs: Date.parse(exclusiveEndDate) },
     { ...fields, allDay: true, tz: timeZone },
-    { identity: `date:${date}`, noteText },
+    { identity: `date:${date}`, rowNumber, noteText },
   );
 }
 

@@ -81,6 +81,12 @@ describe('times', () => {
     ]);
   });
 
+  test('keeps the later days of a row that overlaps another', () => {
+    const rows = ['2027-02-15,2027-02-16,Day', '2027-02-16,2027-02-17,Day'];
+
+    assert.equal(readShifts('Start date,End date,Shift', ...rows).length, 3);
+  });
+
   test('includes the end date of an all-day row', () => {
     assert.equal(
       parseCsvLines(['Start date,End date,All day', '2027-02-15,2027-02-17,True']).events[0].end,
