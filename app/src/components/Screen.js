@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useContext, useState } from 'react';
+import { memo, useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { FAB, useTheme } from 'react-native-paper';
@@ -11,6 +11,19 @@ import { SPACING } from '../constants/tokens.js';
 import { SnackbarAnchor } from './SnackbarAnchor.js';
 
 export const FAB_SIZE = 56;
+
+const AddButton = memo(function AddButton({ label, onPress, bottom }) {
+  const { colors } = useTheme();
+  return (
+    <FAB
+      icon="plus"
+      color={colors.onPrimary}
+      accessibilityLabel={label}
+      onPress={onPress}
+      style={[styles.fab, { backgroundColor: colors.primary, bottom }]}
+    />
+  );
+});
 
 /**
  * The frame of every screen: background, safe areas, keyboard avoidance and scrolling.
@@ -59,15 +72,7 @@ export function Screen({
         ) : (
           <View style={[styles.fill, { paddingBottom: contentInset }, contentStyle]}>{children}</View>
         )}
-        {addAction && (
-          <FAB
-            icon="plus"
-            color={colors.onPrimary}
-            accessibilityLabel={addAction.label}
-            onPress={addAction.onPress}
-            style={[styles.fab, { backgroundColor: colors.primary, bottom: contentInset + SPACING.md }]}
-          />
-        )}
+        {addAction && <AddButton {...addAction} bottom={contentInset + SPACING.md} />}
       </View>
       {footer && (
         <View

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
@@ -43,28 +43,27 @@ function MonthTitle({ month, onPress }) {
   );
 }
 
-export function CalendarHeader({ month, onChangeMonth, onPressToday }) {
+const HeaderActions = memo(function HeaderActions({ onPressToday }) {
   const navigation = useNavigation();
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
-
-  function selectMonth(selectedMonth) {
-    setIsPickerVisible(false);
-    onChangeMonth(selectedMonth);
-  }
-
   return (
-    <View style={styles.header}>
-      <MonthTitle month={month} onPress={() => setIsPickerVisible(true)} />
+    <>
       <IconButton icon="magnify" label={t('calendar.search')} onPress={() => navigation.navigate('Search')} />
       <Button mode="contained-tonal" onPress={onPressToday}>
         {t('common.today')}
       </Button>
-      <MonthPickerSheet
-        isVisible={isPickerVisible}
-        month={month}
-        onSelect={selectMonth}
-        onClose={() => setIsPickerVisible(false)}
-      />
+    </>
+  );
+});
+
+export function CalendarHeader({ month, onChangeMonth, onPressToday }) {
+  const [picker, setPicker] = useState({ isVisible: false, month });
+  const closePicker = useCallback(() => setPicker((state) => ({ ...state, isVisible: false })), []);
+
+  return (
+    <View style={styles.header}>
+      <MonthTitle month={month} onPress={() => setPicker({ isVisible: true, month })} />
+      <HeaderActions onPressToday={onPressToday} />
+      <MonthPickerSheet {...picker} onSelect={onChangeMonth} onClose={closePicker} />
     </View>
   );
 }

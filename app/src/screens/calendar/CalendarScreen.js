@@ -1,11 +1,13 @@
 import { getMonth, getMonthRange, getWeekRange, MIN_DATE } from '@daymoon/domain';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Card } from '../../components/Card.js';
 import { Screen } from '../../components/Screen.js';
 import { SPACING } from '../../constants/tokens.js';
 import { useClock } from '../../contexts/ClockContext.js';
+import { formatDate } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { CalendarHeader } from './CalendarHeader.js';
 import { CalendarToolbar } from './CalendarToolbar.js';
@@ -29,15 +31,28 @@ export function CalendarScreen({ navigation, route }) {
   const month = getMonth(date);
   const visibleRange = view === 'month' ? getMonthRange(month) : getWeekRange(date, weekStart);
 
-  function showRange(range) {
+  function showRange(range, title) {
     const defaultDate = getDefaultDate(range, today);
     setSelectedDate(defaultDate === today ? undefined : defaultDate);
+    AccessibilityInfo.announceForAccessibility(title);
   }
 
-  const showMonth = (nextMonth) => showRange(getMonthRange(nextMonth));
-  const showWeek = (startDate) => showRange(getWeekRange(startDate, weekStart));
-  const showToday = () => setSelectedDate(undefined);
-  const addEvent = () => navigation.navigate('EventEditor', { date: getDefaultDate(visibleRange, today) });
+  function showWeek(startDate) {
+    showRange(
+      getWeekRange(startDate, weekStart),
+      t('calendar.week.title', { date: formatDate(startDate, 'dayMonth') }),
+    );
+  }
+
+  // These keep their identity, so that a swipe does not render the memoized buttons that receive them.
+  const showMonth = useLatestCallback((nextMonth) =>
+    showRange(getMonthRange(nextMonth), formatDate(nextMonth, 'monthYear')),
+  );
+  const showToday = useLatestCallback(() => setSelectedDate(undefined));
+  const addShifts = useLatestCallback(() => navigation.navigate('BulkShifts', { month }));
+  const addEvent = useLatestCallback(() =>
+    navigation.navigate('EventEditor', { date: getDefaultDate(visibleRange, today) }),
+  );
 
   return (
     <Screen
@@ -45,7 +60,7 @@ export function CalendarScreen({ navigation, route }) {
       header={<CalendarHeader month={month} onChangeMonth={showMonth} onPressToday={showToday} />}
       addAction={{ label: t('calendar.addEvent'), onPress: addEvent }}
     >
-      <CalendarToolbar view={view} month={month} onChangeView={setView} />
+      <CalendarToolbar view={view} onChangeView={setView} onAddShifts={addShifts} />
       <Card style={styles.grid}>
         {view === 'month' ? (
           <MonthView month={month} onChangeMonth={showMonth} />
@@ -53,7 +68,7 @@ export function CalendarScreen({ navigation, route }) {
           <WeekView date={date} onChangeWeek={showWeek} />
         )}
       </Card>
-      {view === 'month' && <MonthFooter month={month} />}
+      {view === 'month' && <MonthFooter onAddShifts={addShifts} />}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
 
@@ -10,8 +10,7 @@ import { useIsWorkEnabled } from './useIsWorkEnabled.js';
 
 const VIEW_OPTIONS = ['month', 'week'].map((value) => ({ value, label: t(`calendar.views.${value}`) }));
 
-export function CalendarToolbar({ view, month, onChangeView }) {
-  const navigation = useNavigation();
+export const CalendarToolbar = memo(function CalendarToolbar({ view, onChangeView, onAddShifts }) {
   const { colors } = useTheme();
   const isWorkEnabled = useIsWorkEnabled();
 
@@ -22,14 +21,14 @@ export function CalendarToolbar({ view, month, onChangeView }) {
         <Button
           mode="outlined"
           icon={({ size }) => <Icon source="calendar-multiselect" size={size} color={colors.primary} />}
-          onPress={() => navigation.navigate('BulkShifts', { month })}
+          onPress={onAddShifts}
         >
           {t('calendar.addShifts')}
         </Button>
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   toolbar: {

@@ -1,6 +1,6 @@
 import { addMonthsToMonth, getMonth, MAX_DATE, MIN_DATE } from '@daymoon/domain';
 import { selectionAsync } from 'expo-haptics';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
@@ -135,13 +135,18 @@ function MonthPicker({ month, onSelect }) {
   );
 }
 
-export function MonthPickerSheet({ isVisible, month, onSelect, onClose }) {
+export const MonthPickerSheet = memo(function MonthPickerSheet({ isVisible, month, onSelect, onClose }) {
+  function selectMonth(selectedMonth) {
+    onClose();
+    onSelect(selectedMonth);
+  }
+
   return (
     <Sheet isVisible={isVisible} title={t('calendar.picker.title')} onClose={onClose}>
-      <MonthPicker month={month} onSelect={onSelect} />
+      <MonthPicker month={month} onSelect={selectMonth} />
     </Sheet>
   );
-}
+});
 
 const styles = StyleSheet.create({
   yearRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },

@@ -1,6 +1,6 @@
 import { getMonthRange, getMonth } from '@daymoon/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
+import { memo, useSyncExternalStore } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
@@ -48,14 +48,9 @@ function ShiftTile({ isNight, style }) {
   );
 }
 
-function EmptyCalendar({ month }) {
-  const navigation = useNavigation();
+function EmptyCalendar({ onAddShifts }) {
   const isWorkEnabled = useIsWorkEnabled();
-  const action = {
-    label: t('calendar.addShifts'),
-    icon: 'calendar-multiselect',
-    onPress: () => navigation.navigate('BulkShifts', { month }),
-  };
+  const action = { label: t('calendar.addShifts'), icon: 'calendar-multiselect', onPress: onAddShifts };
 
   return (
     <EmptyState
@@ -100,7 +95,7 @@ function CompactEmptyCalendar() {
 }
 
 /** What stands under the month, beside the "+" button: the next shift, the first sync or the empty state. */
-export function MonthFooter({ month }) {
+export const MonthFooter = memo(function MonthFooter({ onAddShifts }) {
   const hasEntries = useHasEntries();
   const isAwaitingFirstSync = useIsAwaitingFirstSync();
   const { height, fontScale } = useWindowDimensions();
@@ -109,11 +104,11 @@ export function MonthFooter({ month }) {
     return <Card style={styles.card}>{hasEntries ? <UpcomingSummary /> : <FirstSyncSummary />}</Card>;
   }
   return height / fontScale >= MIN_ILLUSTRATED_HEIGHT ? (
-    <EmptyCalendar month={month} />
+    <EmptyCalendar onAddShifts={onAddShifts} />
   ) : (
     <CompactEmptyCalendar />
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

@@ -3,11 +3,14 @@ import { isNightShift, PERIOD_TYPE_ID, POOP_TYPE_ID } from '@daymoon/domain';
 import { formatDate } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
 
+// Texts without placeholders are looked up once, because every swipe describes up to 42 days.
+const LABELS = t('calendar.dayLabel');
+
 function describeShift(occurrence, formatInstant) {
   const { event, startMs, endMs } = occurrence;
-  if (event.allDay) return t('calendar.dayLabel.workDay');
-  const kind = t(isNightShift(occurrence) ? 'calendar.dayLabel.nightShift' : 'calendar.dayLabel.dayShift');
-  const label = event.shiftLabel ?? event.title;
+  if (event.allDay) return LABELS.workDay;
+  const kind = isNightShift(occurrence) ? LABELS.nightShift : LABELS.dayShift;
+  const label = event.shiftLabel || event.title;
   const shift = kind.startsWith(label.toLowerCase()) ? kind : `${kind} ${label}`;
   return t('calendar.dayLabel.shiftTimes', {
     shift,
@@ -22,13 +25,13 @@ export function describeDay({ date, isToday, summary, periodMark, healthTypeIds 
   return [
     formatDate(date, 'weekdayDayMonth'),
     ...shifts.map((occurrence) => describeShift(occurrence, formatInstant)),
-    ...timeOff.map(({ event }) => t(`calendar.dayLabel.timeOff.${event.timeOffKind}`)),
+    ...timeOff.map(({ event }) => LABELS.timeOff[event.timeOffKind]),
     events.length > 0 && t('calendar.dayLabel.eventCount', { count: events.length }),
     checkIns.length > 0 && t('calendar.dayLabel.checkInCount', { count: checkIns.length }),
-    periodMark && t(`calendar.dayLabel.period.${periodMark}`),
-    periodMark !== 'logged' && healthTypeIds.includes(PERIOD_TYPE_ID) && t('calendar.dayLabel.symptoms'),
-    healthTypeIds.includes(POOP_TYPE_ID) && t('calendar.dayLabel.poop'),
-    isToday && t('calendar.dayLabel.today'),
+    periodMark && LABELS.period[periodMark],
+    periodMark !== 'logged' && healthTypeIds.includes(PERIOD_TYPE_ID) && LABELS.symptoms,
+    healthTypeIds.includes(POOP_TYPE_ID) && LABELS.poop,
+    isToday && LABELS.today,
   ]
     .filter(Boolean)
     .join(', ');
