@@ -6,12 +6,12 @@ import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { SecondaryText } from '../../components/SecondaryText.js';
+import { SummaryFooter } from '../../components/SummaryFooter.js';
 import { SPACING } from '../../constants/tokens.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask.js';
 import { t } from '../../i18n/index.js';
 import { yieldToEventLoop } from '../../services/roster/runInSlices.js';
-import { SummaryFooter } from './SummaryFooter.js';
 
 /** The frame of both exports. `summary` is the footer's `{ title, subtitle }`; `createFile` builds the file. */
 export function ExportLayout({ formatSelector, description, summary, canExport, createFile, children }) {

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
 import { Button } from '../../components/Button.js';
+import { SummaryFooter } from '../../components/SummaryFooter.js';
 import { useRecord } from '../../contexts/StoreContext.js';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask.js';
 import { useActiveOutgoingShares } from '../../hooks/useShares.js';
@@ -10,7 +11,6 @@ import { formatList, joinDetails } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { yieldToEventLoop } from '../../services/roster/runInSlices.js';
 import { CHANGE_STATUSES } from './StatusBadge.js';
-import { SummaryFooter } from './SummaryFooter.js';
 
 /** Returns the footer's `title` and the `confirmation` to show after the import. */
 function describePlan({ counts, changes }) {

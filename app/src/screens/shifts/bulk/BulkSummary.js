@@ -1,9 +1,9 @@
 import { listReplacedOccurrences, MAX_BULK_DAYS } from '@daymoon/domain';
 
 import { Button } from '../../../components/Button.js';
+import { SummaryFooter } from '../../../components/SummaryFooter.js';
 import { formatDuration, joinDetails } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
-import { SummaryFooter } from '../../roster/SummaryFooter.js';
 
 function describePreview({ selectedShifts, shifts, conflicts, paidMinutes }, resolution) {
   if (selectedShifts.length === 0) {

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { SecondaryText } from '../../components/SecondaryText.js';
-import { CONTROL_MAX_FONT_SCALE, SPACING } from '../../constants/tokens.js';
+import { SecondaryText } from './SecondaryText.js';
+import { CONTROL_MAX_FONT_SCALE, SPACING } from '../constants/tokens.js';
 
 /** A screen footer with a summary beside its button, which is given as `children`. */
 export function SummaryFooter({ title, subtitle, children }) {
