@@ -38,16 +38,25 @@ export async function fillFields(page, textsByLabel) {
   for (const [label, text] of Object.entries(textsByLabel)) await getControl(page, label).fill(text);
 }
 
+export function rejectStorageWrites(page) {
+  return page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('The storage quota is exceeded');
+    };
+  });
+}
+
 export const test = baseTest.extend({
   /**
-   * `openApp({ account?, records?, storageValues?, now? })` opens the preview on a new device and returns
-   * its page. `storageValues: {}` is a first launch. An uncaught page error fails the test.
+   * `openApp({ account?, records?, storageValues?, now?, stalledUrlPattern? })` opens the preview on a new
+   * device and returns its page. `storageValues: {}` is a first launch. Requests that match
+   * `stalledUrlPattern` get no response. An uncaught page error fails the test.
    */
   openApp: async ({ browser }, provideFixture) => {
     const contexts = [];
     const pageErrors = [];
 
-    await provideFixture(async ({ account, records, storageValues, now = NOW } = {}) => {
+    await provideFixture(async ({ account, records, storageValues, now = NOW, stalledUrlPattern } = {}) => {
       const values = storageValues ?? (await createDeviceStorage({ account, records })).getValues();
       const localStorage = Object.entries({ ...values, 'preview/apiUrl': process.env.TEST_API_URL }).map(
         ([name, value]) => ({ name, value }),
@@ -58,6 +67,7 @@ export const test = baseTest.extend({
       });
       contexts.push(context);
       await context.addInitScript(offsetClock, now - Date.now());
+      if (stalledUrlPattern) await context.route(stalledUrlPattern, () => {});
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error.stack));
       await page.goto(process.env.TEST_PREVIEW_URL);

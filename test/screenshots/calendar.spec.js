@@ -1,4 +1,4 @@
-import { pressControls, test } from '../browser/fixtures.js';
+import { pressControls, registerUniqueAccount, rejectStorageWrites, test } from '../browser/fixtures.js';
 import { CROWDED_RECORDS, SIX_WEEK_RECORDS, TYPICAL_RECORDS } from './calendarRecords.js';
 import { captureScreen } from './captureScreen.js';
 
@@ -6,11 +6,27 @@ test('empty calendar', async ({ openApp }) => {
   const page = await openApp();
   await captureScreen(page, 'calendar-month-empty', 'No events yet');
   await pressControls(page, 'Week');
-  await captureScreen(page, 'calendar-week-empty', 'Mon');
+  await captureScreen(page, 'calendar-week-empty', 'Nothing planned this week');
   await pressControls(page, 'Friday 8 January');
   await captureScreen(page, 'calendar-day-empty', 'Nothing planned');
   await pressControls(page, 'Add Day shift');
   await captureScreen(page, 'calendar-day-shift-added', 'Day shift added');
+});
+
+test('first sync', async ({ openApp }) => {
+  const account = await registerUniqueAccount('Alex');
+  const page = await openApp({ account, stalledUrlPattern: '**/sync*' });
+  await captureScreen(page, 'calendar-month-loading', 'Loading your calendar');
+  await page.context().setOffline(true);
+  await captureScreen(page, 'calendar-month-offline', 'Calendar not loaded yet');
+});
+
+test('failed save', async ({ openApp }) => {
+  const page = await openApp();
+  await pressControls(page, 'Friday 8 January');
+  await rejectStorageWrites(page);
+  await pressControls(page, 'Add Day shift');
+  await captureScreen(page, 'calendar-day-error', 'Could not save');
 });
 
 test('month and week', async ({ openApp }) => {
@@ -32,6 +48,22 @@ test('day detail', async ({ openApp }) => {
   await captureScreen(page, 'calendar-day-time-off', 'Day 2 of 2');
 });
 
+test('12-hour clock', async ({ openApp }) => {
+  const page = await openApp({ records: TYPICAL_RECORDS });
+  await page.addInitScript(() => {
+    const { resolvedOptions } = Intl.DateTimeFormat.prototype;
+    Intl.DateTimeFormat.prototype.resolvedOptions = function () {
+      return { ...resolvedOptions.call(this), hourCycle: 'h12' };
+    };
+  });
+  await page.reload();
+  await captureScreen(page, 'calendar-month-12-hour', /7:00\sPM/);
+  await pressControls(page, 'Week');
+  await captureScreen(page, 'calendar-week-12-hour', 'Dinner');
+  await pressControls(page, 'Friday 8 January');
+  await captureScreen(page, 'calendar-day-12-hour', 'Covering ward 4');
+});
+
 test('month picker and a six-week month', async ({ openApp }) => {
   const page = await openApp({ records: SIX_WEEK_RECORDS });
   await pressControls(page, 'Choose month');
@@ -48,7 +80,7 @@ test('very long text and very many items', async ({ openApp }) => {
   await pressControls(page, 'Week');
   await captureScreen(page, 'calendar-week-crowded', 'Dinner');
   await pressControls(page, 'Friday 8 January');
-  await captureScreen(page, 'calendar-day-crowded', 'Covering ward 4');
+  await captureScreen(page, 'calendar-day-crowded', 'Harbour Street Café');
   await page.getByText(/^Show \d+ more/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'calendar-day-crowded-list', /^Show \d+ more/);
 });

@@ -65,7 +65,7 @@ export const TYPICAL_RECORDS = {
     buildShift({ ...SHIFT_FIELDS.night, date: '2026-12-28', recurrence: 'FREQ=DAILY;COUNT=2' }),
     buildTimeOff({ date: '2027-01-20', dayCount: 2, title: 'Annual leave', timeOffKind: 'vacation' }),
     buildEvent({ id: 'dentist', startTime: '11:00', endTime: '12:00' }),
-    buildEvent({ date: '2027-01-06', title: 'Dinner', startTime: '18:00', endTime: '21:00' }),
+    buildEvent({ date: '2027-01-06', title: 'Dinner with Zoë', startTime: '18:00', endTime: '21:00' }),
     buildEvent({ date: '2027-01-07', title: 'Mum’s birthday', allDay: true }),
     buildEvent({ date: '2027-01-12', title: 'Haircut' }),
     buildEvent({ date: '2027-01-21', title: 'Cabin with Sam', allDay: true, dayCount: 3 }),

@@ -1,4 +1,10 @@
-import { getControl, pressControls, registerUniqueAccount, test } from '../browser/fixtures.js';
+import {
+  getControl,
+  pressControls,
+  registerUniqueAccount,
+  rejectStorageWrites,
+  test,
+} from '../browser/fixtures.js';
 import { buildPaidCalendar } from '../support/pay.js';
 import { buildEvent } from '../support/records.js';
 import { createAcceptedShares } from '../support/shares.js';
@@ -99,11 +105,7 @@ test('invalid input and a failed save', async ({ openApp }) => {
   const page = await openApp();
 
   await pressControls(page, 'Add event');
-  await page.evaluate(() => {
-    Storage.prototype.setItem = () => {
-      throw new Error('The storage quota is exceeded');
-    };
-  });
+  await rejectStorageWrites(page);
   await pressControls(page, 'Save');
   await captureScreen(page, 'editor-save-failed', 'Could not save');
   await getControl(page, 'Title').fill(LONG_NAME.repeat(2));

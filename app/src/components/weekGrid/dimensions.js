@@ -1,6 +1,6 @@
 import { daysInWeek, minutesInHour } from 'date-fns/constants';
 
-export const HOUR_AXIS_WIDTH = 34;
+export const HOUR_AXIS_WIDTH = 36;
 export const BLOCK_RADIUS = 6;
 export const BLOCK_LINE_HEIGHT = 13;
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 
 import { Card } from '../../../components/Card.js';
 import { SecondaryText } from '../../../components/SecondaryText.js';
@@ -8,9 +8,10 @@ import { t } from '../../../i18n/index.js';
 
 /** Lies over a week without events. Touches pass through it to the empty slots. */
 export function EmptyWeekHint() {
+  const { colors } = useTheme();
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <Card style={styles.card}>
+      <Card style={[styles.card, { backgroundColor: colors.surfaceVariant }]}>
         <Text variant="titleSmall" style={styles.text}>
           {t('calendar.week.empty.title')}
         </Text>
