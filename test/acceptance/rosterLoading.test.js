@@ -1,5 +1,5 @@
-import { pressControl } from '../../../../test/app/interactions.js';
-import { renderApp } from '../../../../test/app/renderApp.js';
+import { pressControl } from '../app/interactions.js';
+import { renderApp } from '../app/renderApp.js';
 
 const mockLoadedPackages = [];
 
