@@ -1,6 +1,7 @@
 // The entry point of the browser preview: the real app, with fakes for what a browser lacks.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
+import { BackHandler } from 'react-native';
 
 import { App } from '../app/App.js';
 import { getServices } from '../app/src/services/getServices.js';
@@ -32,6 +33,9 @@ const adapters = {
 function Root() {
   return <App adapters={adapters} />;
 }
+
+// react-native-web logs an error for each listener, and every sheet adds one.
+BackHandler.addEventListener = () => ({ remove() {} });
 
 seedPrivateRecordsOnSignIn(getServices(adapters).session);
 registerRootComponent(Root);

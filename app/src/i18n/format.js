@@ -1,4 +1,5 @@
 import { UTCDate } from '@date-fns/utc';
+import { addDaysToDate, getMonth } from '@daymoon/domain';
 import { format } from 'date-fns/format';
 import { lightFormat } from 'date-fns/lightFormat';
 
@@ -17,6 +18,22 @@ export function formatShortDate(date, today) {
     date,
     date.slice(0, 4) === today.slice(0, 4) ? 'shortWeekdayDayMonth' : 'shortDayMonthYear',
   );
+}
+
+/** Formats a date or month with `patternName`, and adds the year unless it is the year of `today`. */
+export function formatWithOptionalYear(date, patternName, today) {
+  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? patternName : `${patternName}Year`);
+}
+
+/** Returns "Fri 8 Jan", "4 – 10 Jan" or "28 Dec – 3 Jan". Outside the year of `today` it ends with the year. */
+export function formatDateRange({ startDate, endDate }, today) {
+  const lastDate = addDaysToDate(endDate, -1);
+  if (lastDate === startDate) return formatShortDate(startDate, today);
+  const startText = formatDate(
+    startDate,
+    getMonth(startDate) === getMonth(lastDate) ? 'day' : 'shortDayMonth',
+  );
+  return `${startText} – ${formatWithOptionalYear(lastDate, 'shortDayMonth', today)}`;
 }
 
 /** Formats an `HH:mm` time. */

@@ -1,11 +1,10 @@
 // Turns a valid draft into store changes. The `scope` of a change to a series is `occurrence`,
 // `future`, `rotation`, or `series` for the note of all its occurrences.
 import { convertSpanToFields } from '../events/eventSpans.js';
+import { planFutureDeletion, planFutureEdit } from '../events/futureChanges.js';
 import { planEventNote, planOccurrenceNote } from '../events/notes.js';
 import {
   planEventSave,
-  planFutureDeletion,
-  planFutureEdit,
   planOccurrenceCopy,
   planOccurrenceDeletion,
   planOccurrenceEdit,

@@ -7,8 +7,9 @@ import { z } from 'zod';
 
 import { getCalendarIdForType, isHealthType } from '../events/classification.js';
 import { createShiftSpan } from '../events/eventSpans.js';
+import { getRemainingRecurrence } from '../events/futureChanges.js';
 import { getNoteText } from '../events/notes.js';
-import { getOccurrenceSpan, getRemainingRecurrence } from '../events/occurrenceChanges.js';
+import { getOccurrenceSpan } from '../events/occurrenceChanges.js';
 import { PERSONAL_TYPE_ID, WORK_TYPE_ID } from '../records/builtInRecords.js';
 import { eventSchema } from '../records/eventSchema.js';
 import { createTextInputSchema, noteTextSchema, titleSchema } from '../records/fields.js';

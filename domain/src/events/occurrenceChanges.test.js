@@ -6,12 +6,11 @@ import * as fc from 'fast-check';
 import { applyChanges } from '../../../test/support/applyChanges.js';
 import { PROPERTY_OPTIONS, seriesArbitrary } from '../../../test/support/arbitraries.js';
 import { buildEvent, buildPlanContext, expandDateRange } from '../../../test/support/records.js';
+import { planFutureDeletion, planFutureEdit } from './futureChanges.js';
 import { getNoteText, planOccurrenceNote } from './notes.js';
 import {
   getOccurrenceSpan,
   planEventDeletion,
-  planFutureDeletion,
-  planFutureEdit,
   planOccurrenceDeletion,
   planOccurrenceEdit,
 } from './occurrenceChanges.js';

@@ -1,6 +1,7 @@
 // Treats single events and series alike, from a date on.
 import { getEventSpan } from '../events/eventSpans.js';
-import { planFutureEdit, planOccurrenceEdit } from '../events/occurrenceChanges.js';
+import { planFutureEdit } from '../events/futureChanges.js';
+import { planOccurrenceEdit } from '../events/occurrenceChanges.js';
 import { listSeriesDates } from '../recurrence/series.js';
 
 /** Returns the first date from `startDate` on which `event` starts, or `undefined`. */

@@ -1,5 +1,6 @@
 import { getEventSpan } from '../events/eventSpans.js';
-import { planEventDeletion, planFutureDeletion } from '../events/occurrenceChanges.js';
+import { planFutureDeletion } from '../events/futureChanges.js';
+import { planEventDeletion } from '../events/occurrenceChanges.js';
 import { createDeleteChange, createPutChange } from '../records/changes.js';
 import { addDaysToDate } from '../time/dates.js';
 import { planConflictRemoval } from './conflicts.js';

@@ -1,8 +1,7 @@
-import { addDaysToDate, fromMinorUnits, getCurrencyDigits, getMonth } from '@daymoon/domain';
+import { fromMinorUnits, getCurrencyDigits } from '@daymoon/domain';
 
-import { formatDate, formatShortDate } from '../../i18n/format.js';
+import { formatDate, formatDateRange } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
-import { formatWithOptionalYear } from '../stats/formatStats.js';
 
 // Constructing a formatter calls platform code on Hermes.
 const formattersByCurrency = new Map();
@@ -29,17 +28,6 @@ export function roundToHours(minutes) {
 
 export function formatHours(minutes) {
   return t('common.duration.hours', { hours: roundToHours(minutes) });
-}
-
-/** Returns "Fri 8 Jan", "4 – 10 Jan" or "28 Dec – 3 Jan". Outside the year of `today` it ends with the year. */
-export function formatDateRange({ startDate, endDate }, today) {
-  const lastDate = addDaysToDate(endDate, -1);
-  if (lastDate === startDate) return formatShortDate(startDate, today);
-  const startText = formatDate(
-    startDate,
-    getMonth(startDate) === getMonth(lastDate) ? 'day' : 'shortDayMonth',
-  );
-  return `${startText} – ${formatWithOptionalYear(lastDate, 'shortDayMonth', today)}`;
 }
 
 /** Formats a `range` that is one day, week, month or year. */

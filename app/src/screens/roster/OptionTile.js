@@ -2,8 +2,8 @@ import { isNightTemplate, TIME_OFF_KINDS } from '@daymoon/domain';
 import { useTheme } from 'react-native-paper';
 
 import { IconTile } from '../../components/IconTile.js';
+import { getTimeOffAppearance } from '../../components/workAppearance.js';
 import { getShiftAppearance } from '../../constants/colors.js';
-import { getTimeOffAppearance } from '../calendar/workAppearance.js';
 
 const ICONS_BY_VALUE = { off: 'home-outline', allDay: 'briefcase-outline' };
 

@@ -1,11 +1,11 @@
 import { WORK_TYPE_ID } from '@daymoon/domain';
 import { useTheme } from 'react-native-paper';
 
+import { getWorkAppearance } from '../../components/workAppearance.js';
 import { getBadgeColors } from '../../constants/colors.js';
 import { useRecordsById } from '../../contexts/StoreContext.js';
 import { useTimeFormat } from '../../hooks/useTimeFormat.js';
 import { t } from '../../i18n/index.js';
-import { getWorkAppearance } from '../calendar/workAppearance.js';
 
 /** Returns `getAppearance(occurrence)`, which is `{ icon, backgroundColor, textColor }`, and `formatTimes`. */
 export function useOccurrenceDisplay() {

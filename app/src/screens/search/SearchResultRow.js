@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
 
 import { Card } from '../../components/Card.js';
+import { OccurrenceTile } from '../../components/OccurrenceTile.js';
 import { SecondaryText } from '../../components/SecondaryText.js';
 import { TypeTile } from '../../components/TypeTile.js';
 import { FONT_FAMILIES, SPACING } from '../../constants/tokens.js';
@@ -13,7 +14,6 @@ import { useRecord } from '../../contexts/StoreContext.js';
 import { useTimeFormat } from '../../hooks/useTimeFormat.js';
 import { formatShortDate, joinDetails } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
-import { OccurrenceTile } from '../calendar/OccurrenceTile.js';
 import { openOccurrence } from '../calendar/openOccurrence.js';
 
 function HighlightedWords({ text, terms }) {

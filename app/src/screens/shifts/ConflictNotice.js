@@ -9,9 +9,9 @@ import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { blendColors } from '../../constants/colors.js';
 import { SPACING } from '../../constants/tokens.js';
 import { useClock } from '../../contexts/ClockContext.js';
+import { useShiftText } from '../../hooks/useShiftText.js';
 import { formatList, formatShortDate } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
-import { useShiftText } from './useShiftText.js';
 
 const MAX_LISTED_COUNT = 4;
 const TRACK_OPACITY = 0.08;

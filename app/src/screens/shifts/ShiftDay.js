@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
 
 import { MiniDay } from '../../components/MiniDay.js';
+import { getWorkAppearance } from '../../components/workAppearance.js';
 import { RADIUS } from '../../constants/tokens.js';
+import { useShiftText } from '../../hooks/useShiftText.js';
 import { t } from '../../i18n/index.js';
-import { getWorkAppearance } from '../calendar/workAppearance.js';
-import { useShiftText } from './useShiftText.js';
 
 const MAX_MARK_COUNT = 2;
 

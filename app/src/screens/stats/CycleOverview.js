@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { SecondaryText } from '../../components/SecondaryText.js';
+import { StatFigures } from '../../components/StatFigures.js';
 import { CONTROL_MAX_FONT_SCALE, SPACING } from '../../constants/tokens.js';
 import { useClock } from '../../contexts/ClockContext.js';
-import { formatDate } from '../../i18n/format.js';
+import { formatDate, formatWithOptionalYear } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { CycleRing } from './CycleRing.js';
-import { createDaysFigure, formatWithOptionalYear } from './formatStats.js';
-import { StatFigures } from './StatFigures.js';
+import { createDaysFigure } from './formatStats.js';
 
 export function CycleOverview({ insights, color }) {
   return (

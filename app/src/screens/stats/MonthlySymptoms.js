@@ -4,11 +4,11 @@ import { useMemo, useState } from 'react';
 import { IconButton } from '../../components/IconButton.js';
 import { SecondaryText } from '../../components/SecondaryText.js';
 import { useClock } from '../../contexts/ClockContext.js';
+import { formatWithOptionalYear } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { formatMood, formatSymptom } from '../tracking/formatLogs.js';
 import { BarRow } from './BarRow.js';
 import { CardSection } from './CardSection.js';
-import { formatWithOptionalYear } from './formatStats.js';
 
 /** The symptoms and moods of one month: at first, the latest month that has any. */
 export function MonthlySymptoms({ periodLogs, color }) {

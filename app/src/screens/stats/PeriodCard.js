@@ -3,15 +3,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import { SecondaryText } from '../../components/SecondaryText.js';
+import { StatCard } from '../../components/StatCard.js';
+import { StatPrompt } from '../../components/StatPrompt.js';
 import { useClock } from '../../contexts/ClockContext.js';
 import { useRecords } from '../../contexts/StoreContext.js';
+import { useTypeColor } from '../../hooks/useTypeColor.js';
 import { t } from '../../i18n/index.js';
-import { useTypeColor } from '../tracking/useTypeColor.js';
 import { CycleOverview } from './CycleOverview.js';
 import { MonthlySymptoms } from './MonthlySymptoms.js';
 import { RecentCycles } from './RecentCycles.js';
-import { StatCard } from './StatCard.js';
-import { StatPrompt } from './StatPrompt.js';
 
 export function PeriodCard({ eventType }) {
   const navigation = useNavigation();

@@ -2,15 +2,15 @@ import { getPoopStats } from '@daymoon/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
+import { StatCard } from '../../components/StatCard.js';
+import { StatFigures } from '../../components/StatFigures.js';
+import { StatPrompt } from '../../components/StatPrompt.js';
 import { useClock } from '../../contexts/ClockContext.js';
 import { useRecords } from '../../contexts/StoreContext.js';
+import { useTypeColor } from '../../hooks/useTypeColor.js';
 import { t } from '../../i18n/index.js';
-import { useTypeColor } from '../tracking/useTypeColor.js';
 import { BristolChart } from './BristolChart.js';
 import { createDaysFigure } from './formatStats.js';
-import { StatCard } from './StatCard.js';
-import { StatFigures } from './StatFigures.js';
-import { StatPrompt } from './StatPrompt.js';
 
 export function PoopCard({ eventType }) {
   const navigation = useNavigation();

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import { ListRow } from '../../components/ListRow.js';
+import { OccurrenceTile } from '../../components/OccurrenceTile.js';
 import { RowGroup } from '../../components/Section.js';
 import { TypeTile } from '../../components/TypeTile.js';
 import { useClock, useNowMs } from '../../contexts/ClockContext.js';
@@ -10,7 +11,6 @@ import { useRecord, useRecords } from '../../contexts/StoreContext.js';
 import { useTimeFormat } from '../../hooks/useTimeFormat.js';
 import { joinDetails } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
-import { OccurrenceTile } from '../calendar/OccurrenceTile.js';
 import { formatPeriodLog, formatPoopLog } from '../tracking/formatLogs.js';
 import { formatRelativeDate } from './formatStats.js';
 

@@ -5,10 +5,10 @@ import { IconButton } from '../../components/IconButton.js';
 import { SecondaryText } from '../../components/SecondaryText.js';
 import { getTintColor } from '../../constants/colors.js';
 import { useClock } from '../../contexts/ClockContext.js';
+import { formatWithOptionalYear } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { BarRow } from './BarRow.js';
 import { CardSection } from './CardSection.js';
-import { formatWithOptionalYear } from './formatStats.js';
 
 /** One bar for each cycle, with its period drawn solid. */
 export function RecentCycles({ cycles, color, onAddPeriod }) {

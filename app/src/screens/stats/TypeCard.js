@@ -2,14 +2,14 @@ import { getTypeStats } from '@daymoon/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
+import { StatCard } from '../../components/StatCard.js';
+import { StatFigures } from '../../components/StatFigures.js';
+import { StatPrompt } from '../../components/StatPrompt.js';
 import { useClock, useNowMs } from '../../contexts/ClockContext.js';
 import { useRecords } from '../../contexts/StoreContext.js';
+import { useTypeColor } from '../../hooks/useTypeColor.js';
 import { t } from '../../i18n/index.js';
-import { useTypeColor } from '../tracking/useTypeColor.js';
 import { createDaysFigure, formatRelativeDate } from './formatStats.js';
-import { StatCard } from './StatCard.js';
-import { StatFigures } from './StatFigures.js';
-import { StatPrompt } from './StatPrompt.js';
 import { StreakGrid } from './StreakGrid.js';
 
 export function TypeCard({ eventType }) {

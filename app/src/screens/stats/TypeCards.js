@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTheme } from 'react-native-paper';
 
 import { Button } from '../../components/Button.js';
+import { StatCard } from '../../components/StatCard.js';
+import { StatPrompt } from '../../components/StatPrompt.js';
 import { t } from '../../i18n/index.js';
-import { StatCard } from './StatCard.js';
-import { StatPrompt } from './StatPrompt.js';
 import { TypeCard } from './TypeCard.js';
 
 const PAGE_SIZE = 8;

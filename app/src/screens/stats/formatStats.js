@@ -1,14 +1,9 @@
 import { countDaysBetween } from '@daymoon/domain';
 
-import { formatDate } from '../../i18n/format.js';
+import { formatWithOptionalYear } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 
 const RECENT_DAY_KEYS = ['today', 'yesterday'];
-
-/** Formats a date or month with `patternName`, and adds the year unless it is the year of `today`. */
-export function formatWithOptionalYear(date, patternName, today) {
-  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? patternName : `${patternName}Year`);
-}
 
 /** Returns the `today`, `yesterday` or `earlier` text under `textKey`. */
 export function formatRelativeDate(textKey, date, today) {

@@ -9,8 +9,8 @@ import { OptionRow } from '../../components/OptionRow.js';
 import { RowGroup, Section } from '../../components/Section.js';
 import { getTintColor } from '../../constants/colors.js';
 import { CONTROL_MAX_FONT_SCALE, RADIUS, SPACING } from '../../constants/tokens.js';
+import { useTypeColor } from '../../hooks/useTypeColor.js';
 import { t } from '../../i18n/index.js';
-import { useTypeColor } from './useTypeColor.js';
 
 export function BristolField({ control }) {
   const backgroundColor = getTintColor(useTheme(), useTypeColor(POOP_TYPE_ID));

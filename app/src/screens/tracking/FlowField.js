@@ -14,8 +14,8 @@ import {
   RADIUS,
   SPACING,
 } from '../../constants/tokens.js';
+import { useTypeColor } from '../../hooks/useTypeColor.js';
 import { t } from '../../i18n/index.js';
-import { useTypeColor } from './useTypeColor.js';
 
 const ICONS_BY_FLOW = {
   none: { source: 'water-off-outline', size: 22 },

@@ -2,7 +2,7 @@ import { PERIOD_TYPE_ID } from '@daymoon/domain';
 import { selectionAsync } from 'expo-haptics';
 
 import { Chip, ChipGroup } from '../../components/Chip.js';
-import { useTypeColor } from './useTypeColor.js';
+import { useTypeColor } from '../../hooks/useTypeColor.js';
 
 /** The mood or symptom chips of a period log. `children` follow the last option. */
 export function MultiSelectChips({ options, selectedOptions, formatOption, onChange, children }) {

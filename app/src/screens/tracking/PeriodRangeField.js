@@ -16,10 +16,10 @@ import { MiniDay } from '../../components/MiniDay.js';
 import { MiniMonth } from '../../components/MiniMonth.js';
 import { Notice } from '../../components/Notice.js';
 import { useClock } from '../../contexts/ClockContext.js';
+import { useTypeColor } from '../../hooks/useTypeColor.js';
 import { formatShortDate } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { usePeriodMarks } from './usePeriodMarks.js';
-import { useTypeColor } from './useTypeColor.js';
 
 /** Selects the form's `range` on a month grid. Days after today cannot be selected. */
 export function PeriodRangeField({ control }) {

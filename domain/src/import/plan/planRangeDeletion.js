@@ -1,4 +1,5 @@
-import { planEventDeletion, planFutureDeletion, planFutureEdit } from '../../events/occurrenceChanges.js';
+import { planFutureDeletion, planFutureEdit } from '../../events/futureChanges.js';
+import { planEventDeletion } from '../../events/occurrenceChanges.js';
 import { listSeriesDates } from '../../recurrence/series.js';
 import { occursInRange } from '../eventDates.js';
 import { createPartialImportKey } from '../importKeys.js';

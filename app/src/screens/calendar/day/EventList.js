@@ -4,13 +4,13 @@ import { useState } from 'react';
 import { useTheme } from 'react-native-paper';
 
 import { ListRow } from '../../../components/ListRow.js';
+import { OccurrenceTile } from '../../../components/OccurrenceTile.js';
 import { RowGroup } from '../../../components/Section.js';
+import { getShiftName } from '../../../components/workAppearance.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
 import { formatDate, joinDetails } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
-import { OccurrenceTile } from '../OccurrenceTile.js';
 import { openOccurrence } from '../openOccurrence.js';
-import { getShiftName } from '../workAppearance.js';
 import { useOccurrenceDetails } from './useOccurrenceDetails.js';
 
 const PAGE_SIZE = 20;

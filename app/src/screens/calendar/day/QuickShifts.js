@@ -5,14 +5,13 @@ import { useTheme } from 'react-native-paper';
 
 import { Chip, ChipGroup } from '../../../components/Chip.js';
 import { Section } from '../../../components/Section.js';
+import { getShiftName, getTemplateAppearance } from '../../../components/workAppearance.js';
 import { useClock } from '../../../contexts/ClockContext.js';
 import { useRecords, useStore } from '../../../contexts/StoreContext.js';
 import { useCommit } from '../../../hooks/useCommit.js';
 import { useExclusiveTask } from '../../../hooks/useExclusiveTask.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
 import { t } from '../../../i18n/index.js';
-import { getTemplateAppearance } from '../../shifts/appearance.js';
-import { getShiftName } from '../workAppearance.js';
 
 const getTemplateName = (template) => getShiftName(getTemplateFields(template));
 

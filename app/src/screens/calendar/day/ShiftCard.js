@@ -4,6 +4,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
+import { getShiftName, getWorkAppearance } from '../../../components/workAppearance.js';
 import { blendColors } from '../../../constants/colors.js';
 import { CONTROL_MAX_FONT_SCALE, PRESSED_OPACITY, RADIUS, SPACING } from '../../../constants/tokens.js';
 import { useClock } from '../../../contexts/ClockContext.js';
@@ -12,7 +13,6 @@ import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
 import { formatDate, formatDuration, joinDetails } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
 import { openOccurrence } from '../openOccurrence.js';
-import { getShiftName, getWorkAppearance } from '../workAppearance.js';
 import { useOccurrenceDetails } from './useOccurrenceDetails.js';
 
 /** Returns the card's lines, from top to bottom. */

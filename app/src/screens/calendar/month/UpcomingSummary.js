@@ -10,13 +10,13 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
 import { IconTile } from '../../../components/IconTile.js';
+import { OccurrenceTile } from '../../../components/OccurrenceTile.js';
+import { getShiftName } from '../../../components/workAppearance.js';
 import { useClock, useNowMs } from '../../../contexts/ClockContext.js';
 import { useOccurrences } from '../../../hooks/useOccurrences.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
 import { formatDate, formatDuration } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
-import { OccurrenceTile } from '../OccurrenceTile.js';
-import { getShiftName } from '../workAppearance.js';
 import { SummaryButton } from './SummaryButton.js';
 
 const LOOKAHEAD_DAYS = 62;

@@ -9,6 +9,7 @@ import {
 } from '@daymoon/domain';
 import { useTheme } from 'react-native-paper';
 
+import { getWorkAppearance } from '../../../components/workAppearance.js';
 import { getAccentColor } from '../../../constants/colors.js';
 import { useClock } from '../../../contexts/ClockContext.js';
 import { useRecordsById } from '../../../contexts/StoreContext.js';
@@ -17,7 +18,6 @@ import { t } from '../../../i18n/index.js';
 import { useHealthLogTypeIds } from '../../tracking/useHealthLogTypeIds.js';
 import { usePeriodMarks } from '../../tracking/usePeriodMarks.js';
 import { useDaySummaries } from '../useDaySummaries.js';
-import { getWorkAppearance } from '../workAppearance.js';
 import { describeDay } from './describeDay.js';
 
 function isMultiDay({ event }) {

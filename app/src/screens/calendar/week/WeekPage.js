@@ -7,11 +7,11 @@ import { useTheme } from 'react-native-paper';
 import { FAB_SIZE } from '../../../components/Screen.js';
 import { createOccurrenceBlock } from '../../../components/weekGrid/createOccurrenceBlock.js';
 import { WeekGrid } from '../../../components/weekGrid/WeekGrid.js';
+import { getWorkAppearance } from '../../../components/workAppearance.js';
 import { SPACING } from '../../../constants/tokens.js';
 import { useRecordsById } from '../../../contexts/StoreContext.js';
 import { openOccurrence } from '../openOccurrence.js';
 import { useDaySummaries } from '../useDaySummaries.js';
-import { getWorkAppearance } from '../workAppearance.js';
 import { EmptyWeekHint } from './EmptyWeekHint.js';
 
 /** Returns the week's blocks. Habit check-ins take no time, so they have none. */

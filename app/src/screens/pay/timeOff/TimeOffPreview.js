@@ -2,15 +2,15 @@ import { getOccurrenceKey } from '@daymoon/domain';
 
 import { ExpandableRows } from '../../../components/ExpandableRows.js';
 import { Notice } from '../../../components/Notice.js';
+import { OccurrenceTile } from '../../../components/OccurrenceTile.js';
 import { OptionRow } from '../../../components/OptionRow.js';
 import { RowGroup } from '../../../components/Section.js';
 import { SwitchRow } from '../../../components/SwitchRow.js';
 import { useClock } from '../../../contexts/ClockContext.js';
 import { useRecord } from '../../../contexts/StoreContext.js';
+import { useShiftText } from '../../../hooks/useShiftText.js';
 import { formatDuration, formatShortDate, joinDetails } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
-import { OccurrenceTile } from '../../calendar/OccurrenceTile.js';
-import { useShiftText } from '../../shifts/useShiftText.js';
 
 /** What saving `timeOff` does, with the options that change it. `preview` comes from `previewTimeOff`. */
 export function TimeOffPreview({ timeOff, preview, onChangeField }) {

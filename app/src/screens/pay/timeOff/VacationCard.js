@@ -1,10 +1,10 @@
 import { useTheme } from 'react-native-paper';
 
+import { StatCard } from '../../../components/StatCard.js';
+import { StatFigures } from '../../../components/StatFigures.js';
 import { blendColors } from '../../../constants/colors.js';
 import { t } from '../../../i18n/index.js';
 import { createDaysFigure } from '../../stats/formatStats.js';
-import { StatCard } from '../../stats/StatCard.js';
-import { StatFigures } from '../../stats/StatFigures.js';
 import { ProportionBar } from '../ProportionBar.js';
 
 const PLANNED_OPACITY = 0.45;

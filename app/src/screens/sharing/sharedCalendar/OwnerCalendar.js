@@ -1,5 +1,4 @@
 import {
-  addDaysToDate,
   fromWeekIndex,
   getEarliestStartMs,
   getOccurrenceKey,
@@ -18,7 +17,7 @@ import { SwipePager } from '../../../components/SwipePager.js';
 import { SPACING } from '../../../constants/tokens.js';
 import { useClock, useNowMs } from '../../../contexts/ClockContext.js';
 import { useSyncRefreshControl } from '../../../hooks/useSyncRefreshControl.js';
-import { formatDate } from '../../../i18n/format.js';
+import { formatDateRange } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
 import { LastEntryNotice, LastUpdatedNotice } from '../freeTime/ScheduleNotices.js';
 import { useCommonFreeTime } from '../freeTime/useCommonFreeTime.js';
@@ -27,12 +26,6 @@ import { IncomingShareList } from './IncomingShareList.js';
 import { OverlayControls, OverlayLegend, useIsOverlayEnabled } from './OverlayControls.js';
 import { SharedEventSheet } from './SharedEventSheet.js';
 import { SharedWeek } from './SharedWeek.js';
-
-function formatWeek({ startDate, endDate }, today) {
-  const lastDate = addDaysToDate(endDate, -1);
-  const lastPattern = lastDate.slice(0, 4) === today.slice(0, 4) ? 'shortDayMonth' : 'shortDayMonthYear';
-  return `${formatDate(startDate, 'shortDayMonth')} – ${formatDate(lastDate, lastPattern)}`;
-}
 
 /** All calendars that one owner shares with the user, week by week. */
 export function OwnerCalendar({ owner }) {
@@ -50,7 +43,7 @@ export function OwnerCalendar({ owner }) {
   const selectedOccurrence = schedule?.occurrences.find((item) => getOccurrenceKey(item) === selection.key);
 
   const header = (
-    <ScreenHeader exit="back" title={owner.name} subtitle={formatWeek(range, today)}>
+    <ScreenHeader exit="back" title={owner.name} subtitle={formatDateRange(range, today)}>
       <Button mode="contained-tonal" onPress={() => setVisibleDate(today)}>
         {t('common.today')}
       </Button>

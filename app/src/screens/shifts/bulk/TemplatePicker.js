@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
+import { getTemplateAppearance } from '../../../components/workAppearance.js';
 import {
   CONTROL_MAX_FONT_SCALE,
   MIN_TOUCH_SIZE,
@@ -11,7 +12,6 @@ import {
 } from '../../../constants/tokens.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
 import { t } from '../../../i18n/index.js';
-import { getTemplateAppearance } from '../appearance.js';
 import { useTemplateCreation } from '../templates/useTemplateCreation.js';
 
 /** A scrolling row of template cards, followed by a button that creates one. */

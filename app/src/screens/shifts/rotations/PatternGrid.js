@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
+import { getTemplateAppearance } from '../../../components/workAppearance.js';
 import {
   GRID_MAX_FONT_SCALE,
   MIN_TOUCH_SIZE,
@@ -10,7 +11,6 @@ import {
 } from '../../../constants/tokens.js';
 import { joinDetails } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
-import { getTemplateAppearance } from '../appearance.js';
 
 const CELL_PADDING = 2;
 

@@ -5,12 +5,12 @@ import { Divider, useTheme } from 'react-native-paper';
 import { IconTile } from '../../../components/IconTile.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { SwitchRow } from '../../../components/SwitchRow.js';
+import { getTimeOffAppearance } from '../../../components/workAppearance.js';
 import { useClock } from '../../../contexts/ClockContext.js';
 import { useStore } from '../../../contexts/StoreContext.js';
 import { useCommit } from '../../../hooks/useCommit.js';
 import { formatShortDate } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
-import { getTimeOffAppearance } from '../../calendar/workAppearance.js';
 
 /** `onSelect` receives the function that saves the choice. */
 export function DayOffOptions({ occurrence, onSelect }) {

@@ -4,8 +4,8 @@ import { useClock } from '../../../contexts/ClockContext.js';
 import { useFeedback } from '../../../contexts/FeedbackContext.js';
 import { useStore } from '../../../contexts/StoreContext.js';
 import { useCommit } from '../../../hooks/useCommit.js';
+import { useShiftText } from '../../../hooks/useShiftText.js';
 import { t } from '../../../i18n/index.js';
-import { useShiftText } from '../useShiftText.js';
 
 /** Returns `saveSwap(swap, message)`, which asks before it replaces another shift or time off. */
 export function useShiftSwap(occurrence) {

@@ -4,10 +4,10 @@ import { useTheme } from 'react-native-paper';
 import { IconTile } from '../../../components/IconTile.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { OptionRow } from '../../../components/OptionRow.js';
+import { getTemplateAppearance } from '../../../components/workAppearance.js';
 import { useRecord } from '../../../contexts/StoreContext.js';
+import { useShiftText } from '../../../hooks/useShiftText.js';
 import { joinDetails } from '../../../i18n/format.js';
-import { getTemplateAppearance } from '../appearance.js';
-import { useShiftText } from '../useShiftText.js';
 
 export function TemplateTile({ template }) {
   const { icon, textColor, backgroundColor } = getTemplateAppearance(useTheme(), template);

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { SecondaryText } from '../../components/SecondaryText.js';
-import { CONTROL_MAX_FONT_SCALE, SPACING } from '../../constants/tokens.js';
+import { CONTROL_MAX_FONT_SCALE, SPACING } from '../constants/tokens.js';
+import { SecondaryText } from './SecondaryText.js';
 
 /** A row of large figures. `figures` is `[{ label, value, unit?, detail? }]`; `detail` follows the label. */
 export function StatFigures({ figures }) {

@@ -1,7 +1,7 @@
 import { useTheme } from 'react-native-paper';
 
-import { getAccentColor } from '../../constants/colors.js';
-import { useRecord } from '../../contexts/StoreContext.js';
+import { getAccentColor } from '../constants/colors.js';
+import { useRecord } from '../contexts/StoreContext.js';
 
 /** Returns the accent colour of a type, resolved for the theme. */
 export function useTypeColor(typeId) {

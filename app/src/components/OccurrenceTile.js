@@ -1,9 +1,9 @@
 import { isShift } from '@daymoon/domain';
 import { useTheme } from 'react-native-paper';
 
-import { IconTile } from '../../components/IconTile.js';
-import { getAccentColor } from '../../constants/colors.js';
-import { useRecord, useRecordsById } from '../../contexts/StoreContext.js';
+import { getAccentColor } from '../constants/colors.js';
+import { useRecord, useRecordsById } from '../contexts/StoreContext.js';
+import { IconTile } from './IconTile.js';
 import { getWorkAppearance } from './workAppearance.js';
 
 /** The icon of a shift, of time off or of an event's type. */

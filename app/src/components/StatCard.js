@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 
-import { Card } from '../../components/Card.js';
-import { SecondaryText } from '../../components/SecondaryText.js';
-import { SPACING } from '../../constants/tokens.js';
+import { SPACING } from '../constants/tokens.js';
+import { Card } from './Card.js';
+import { SecondaryText } from './SecondaryText.js';
 
 /** The frame of a card on the Stats tab. `color` is an accent that is already resolved for the theme. */
 export function StatCard({ icon, color, title, caption, children }) {

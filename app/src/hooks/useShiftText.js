@@ -1,7 +1,7 @@
-import { useClock } from '../../contexts/ClockContext.js';
-import { useTimeFormat } from '../../hooks/useTimeFormat.js';
-import { formatDuration, formatShortDate, joinDetails } from '../../i18n/format.js';
-import { t } from '../../i18n/index.js';
+import { useClock } from '../contexts/ClockContext.js';
+import { formatDuration, formatShortDate, joinDetails } from '../i18n/format.js';
+import { t } from '../i18n/index.js';
+import { useTimeFormat } from './useTimeFormat.js';
 
 /** Returns formatters for templates and Work occurrences. */
 export function useShiftText() {

@@ -1,9 +1,13 @@
-import { isNightShift } from '@daymoon/domain';
+import { isNightShift, isNightTemplate } from '@daymoon/domain';
 
-import { getShiftAppearance } from '../../constants/colors.js';
-import { t } from '../../i18n/index.js';
+import { getShiftAppearance } from '../constants/colors.js';
+import { t } from '../i18n/index.js';
 
 const TIME_OFF_ICONS = { vacation: 'beach', sick: 'medical-bag' };
+
+export function getTemplateAppearance(theme, template) {
+  return getShiftAppearance(theme, { isNight: isNightTemplate(template), color: template.color });
+}
 
 export function getTimeOffAppearance({ colors }, timeOffKind) {
   return {

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button.js';
-import { SecondaryText } from '../../components/SecondaryText.js';
-import { SPACING } from '../../constants/tokens.js';
+import { SPACING } from '../constants/tokens.js';
+import { Button } from './Button.js';
+import { SecondaryText } from './SecondaryText.js';
 
 /** The first-use state of a `StatCard`. `actions` is `[{ label, icon?, onPress }]`, the main one first. */
 export function StatPrompt({ message, actions }) {
