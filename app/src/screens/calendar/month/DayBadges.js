@@ -1,9 +1,8 @@
-// Paper's `Icon` wraps this component in three more, which a grid full of badges pays for on every swipe.
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { FONT_FAMILIES, GRID_MAX_FONT_SCALE, RADIUS } from '../../../constants/tokens.js';
+import { CellIcon } from './CellIcon.js';
 
 const BADGE_GAP = 1.5;
 
@@ -13,7 +12,7 @@ const Badge = memo(function Badge({ icon, text, backgroundColor, textColor, isTa
 
   return (
     <View style={[styles.badge, !isTall && styles.inlineBadge, frameStyle, { backgroundColor }]}>
-      {icon && <MaterialCommunityIcons name={icon} size={isTall ? 15 : 11} color={textColor} testID={icon} />}
+      {icon && <CellIcon name={icon} size={isTall ? 15 : 11} color={textColor} />}
       {text && (
         <Text
           numberOfLines={1}

@@ -1,9 +1,9 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { memo } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { getTintColor } from '../../../constants/colors.js';
 import { FONT_FAMILIES, RADIUS } from '../../../constants/tokens.js';
+import { CellIcon } from './CellIcon.js';
 import { DayBadges } from './DayBadges.js';
 
 const MAX_MARK_COUNT = 5;
@@ -49,7 +49,7 @@ function TypeMarks({ day: { period, dotColors, isOutsideMonth }, layout: { dotSi
   return (
     <View style={[styles.marks, { height: dotRowHeight }, isOutsideMonth && styles.outsideMonth]}>
       {period && (
-        <MaterialCommunityIcons
+        <CellIcon
           name={period.isPredicted ? 'water-outline' : 'water'}
           size={dotSize + 6}
           color={period.color}
@@ -60,7 +60,7 @@ function TypeMarks({ day: { period, dotColors, isOutsideMonth }, layout: { dotSi
         <Dot key={index} color={color} size={dotSize} />
       ))}
       {hasOverflow && (
-        <MaterialCommunityIcons
+        <CellIcon
           name="plus-thick"
           size={dotSize + 3}
           color={theme.colors.onSurfaceVariant}
@@ -73,7 +73,7 @@ function TypeMarks({ day: { period, dotColors, isOutsideMonth }, layout: { dotSi
 
 /** One day of the month grid. Three months of cells are mounted, so they take `theme` as a prop and use no hook. */
 export function DayCell({ day, layout, theme, onPress }) {
-  const { date, label, isToday, badges } = day;
+  const { date, label, isToday, badges, dotColors, period } = day;
 
   return (
     <Pressable
@@ -90,7 +90,7 @@ export function DayCell({ day, layout, theme, onPress }) {
         {Number(date.slice(8))}
       </Text>
       {badges.length > 0 && <DayBadges badges={badges} layout={layout} />}
-      <TypeMarks day={day} layout={layout} theme={theme} />
+      {(dotColors.length > 0 || period) && <TypeMarks day={day} layout={layout} theme={theme} />}
     </Pressable>
   );
 }
