@@ -1,5 +1,5 @@
 import { getModulus } from '@daymoon/domain';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -10,6 +10,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
 
 import { MOTION_DURATION_MS, SPACING } from '../constants/tokens.js';
 
@@ -47,9 +48,17 @@ function createPanGesture({ scrollX, pageWidth, currentSlot, minSlot, maxSlot, o
  * A transparent button for assistive technology. Accessibility actions on the pager itself would be
  * unreachable, because a container with focusable children never receives the focus.
  */
-function EdgeButton({ label, style, onPress }) {
-  return <Pressable role="button" aria-label={label} onPress={onPress} style={[styles.edgeButton, style]} />;
-}
+const EdgeButton = memo(function EdgeButton({ label, step, onStep }) {
+  const edgeStyle = step < 0 ? styles.leftEdge : styles.rightEdge;
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onStep(step)}
+      style={[styles.edgeButton, edgeStyle]}
+    />
+  );
+});
 
 /**
  * Shows page `index` of an integer range, with both neighbours drawn beside it.
@@ -87,6 +96,8 @@ export function SwipePager({
   // A constant order of views avoids detaching the visible one.
   const renderedOffsets = pageWidth > 0 ? [...offsets] : [0];
   renderedOffsets.sort((first, second) => getViewIndex(index + first) - getViewIndex(index + second));
+
+  const stepIndex = useLatestCallback((step) => onChangeIndex(index + step));
 
   function selectSlot(slot) {
     if (slot === currentSlot) return;
@@ -126,16 +137,8 @@ export function SwipePager({
             {renderPage(index + offset, offset === 0)}
           </Animated.View>
         ))}
-        {previousLabel && hasPrevious && (
-          <EdgeButton
-            label={previousLabel}
-            style={styles.leftEdge}
-            onPress={() => onChangeIndex(index - 1)}
-          />
-        )}
-        {nextLabel && hasNext && (
-          <EdgeButton label={nextLabel} style={styles.rightEdge} onPress={() => onChangeIndex(index + 1)} />
-        )}
+        {previousLabel && hasPrevious && <EdgeButton label={previousLabel} step={-1} onStep={stepIndex} />}
+        {nextLabel && hasNext && <EdgeButton label={nextLabel} step={1} onStep={stepIndex} />}
       </View>
     </GestureDetector>
   );
