@@ -123,7 +123,7 @@ export const SWATCHES = [
   { name: 'yellow', light: '#9A7400', dark: '#FFD54F', container: '#FFEEAA', onContainer: '#473500' },
   { name: 'green', light: '#2E7D32', dark: '#81C784', container: '#CBE9CC', onContainer: '#103813' },
   { name: 'teal', light: '#00897B', dark: '#4DB6AC', container: '#BFE5E1', onContainer: '#00302B' },
-  { name: 'cyan', light: '#00838F', dark: '#4DD0E1', container: '#B2EBF2', onContainer: '#003D44' },
+  { name: 'cyan', light: '#008CB4', dark: '#4DD0E1', container: '#B2EBF2', onContainer: '#003D44' },
   { name: 'brown', light: '#8D6E63', dark: '#BCAAA4', container: '#E4DAD6', onContainer: '#38251E' },
   { name: 'grey', light: '#5F7480', dark: '#B0BEC5', container: '#D8DFE3', onContainer: '#212D33' },
 ];

@@ -30,7 +30,7 @@ export const BUILT_IN_RECORDS = {
   ]),
   shiftTemplates: parseBuiltInRecords(shiftTemplateSchema, [
     { id: 'day', label: 'Day', startTime: '07:00', endTime: '19:00', breakMinutes: 30 },
-    { id: 'late', label: 'Late', startTime: '13:00', endTime: '21:00', breakMinutes: 30, color: '#00838F' },
+    { id: 'late', label: 'Late', startTime: '13:00', endTime: '21:00', breakMinutes: 30, color: '#008CB4' },
     { id: 'night', label: 'Night', startTime: '19:00', endTime: '07:00', breakMinutes: 30 },
   ]),
   settings: [{ id: SETTINGS_ID, ...settingsSchema.parse({ updatedAt: BUILT_IN_UPDATED_AT }) }],

@@ -9,7 +9,7 @@ export const shifts = {
     noTemplates: 'Save the times you work once, then add them to any day with a tap.',
     rotations: 'Rotations',
     noRotations: 'Work a repeating pattern? Set it once and every month fills itself in.',
-    more: 'Pay and time off',
+    more: 'Pay, time off and export',
     pay: { title: 'Pay and overtime', subtitle: 'Rates for each job' },
     timeOff: { title: 'Time off', subtitle: 'Days taken and days left' },
     export: { title: 'Export shifts', subtitle: 'To another calendar or a timesheet' },

@@ -56,7 +56,7 @@ export function AccountScreen({ navigation }) {
         />
         {api && (
           <ListRow
-            icon="delete-outline"
+            icon="trash-can-outline"
             title={t('account.deletion.title')}
             titleColor={colors.error}
             onPress={() => navigation.navigate('DeleteAccount')}

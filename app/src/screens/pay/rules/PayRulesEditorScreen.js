@@ -54,7 +54,7 @@ function PayRulesEditor({ calendar }) {
       <Footnote icon="information-outline">{t('pay.rules.holidayHint')}</Footnote>
       {calendar.payRules && (
         <Button
-          mode="text"
+          mode="outlined"
           icon="trash-can-outline"
           isDestructive
           disabled={isFinishing}

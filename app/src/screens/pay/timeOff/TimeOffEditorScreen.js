@@ -76,7 +76,7 @@ function TimeOffEditor({ title, occurrence, initialValues }) {
       <Footnote icon="account-multiple-outline">{t('pay.timeOff.privacy')}</Footnote>
       {occurrence && (
         <Button
-          mode="text"
+          mode="outlined"
           icon="trash-can-outline"
           isDestructive
           disabled={isFinishing}

@@ -105,7 +105,7 @@ export function RotationEditorScreen({ route }) {
       </RowGroup>
       {rotationId && (
         <Button
-          mode="text"
+          mode="outlined"
           icon="trash-can-outline"
           isDestructive
           disabled={isFinishing}

@@ -42,7 +42,7 @@ export function TemplateEditorScreen({ route }) {
       <TemplateFields form={form} />
       {templateId && (
         <Button
-          mode="text"
+          mode="outlined"
           icon="trash-can-outline"
           isDestructive
           disabled={isFinishing}
