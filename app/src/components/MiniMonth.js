@@ -2,12 +2,12 @@ import { addMonthsToMonth, getMonth, listMonthGridWeeks, MAX_DATE, MIN_DATE } fr
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { GRID_MAX_FONT_SCALE, SPACING } from '../constants/tokens.js';
+import { SPACING } from '../constants/tokens.js';
 import { useClock } from '../contexts/ClockContext.js';
 import { formatDate } from '../i18n/format.js';
 import { t } from '../i18n/index.js';
 import { IconButton } from './IconButton.js';
-import { SecondaryText } from './SecondaryText.js';
+import { WeekdayRow } from './WeekdayRow.js';
 
 /** A compact month with previous and next buttons. `renderDay(date)` normally returns a `MiniDay`. */
 export function MiniMonth({ month, onChangeMonth, renderDay }) {
@@ -32,18 +32,7 @@ export function MiniMonth({ month, onChangeMonth, renderDay }) {
           onPress={() => onChangeMonth(addMonthsToMonth(month, 1))}
         />
       </View>
-      <View aria-hidden style={styles.week}>
-        {weeks[0].map((date) => (
-          <SecondaryText
-            key={date}
-            variant="labelMedium"
-            maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
-            style={styles.weekday}
-          >
-            {formatDate(date, 'shortWeekday')}
-          </SecondaryText>
-        ))}
-      </View>
+      <WeekdayRow style={styles.weekdayRow} />
       {weeks.map((dates) => (
         <View key={dates[0]} style={styles.week}>
           {dates.map((date) => (
@@ -67,6 +56,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1, marginLeft: SPACING.sm },
   week: { flexDirection: 'row', gap: SPACING.xs },
-  weekday: { flex: 1, textAlign: 'center', marginBottom: SPACING.xs },
+  weekdayRow: { gap: SPACING.xs, marginBottom: SPACING.xs },
   cell: { flex: 1 },
 });

@@ -1,45 +1,14 @@
-import {
-  fromMonthIndex,
-  getMonth,
-  getWeekRange,
-  listDates,
-  MAX_DATE,
-  MIN_DATE,
-  toMonthIndex,
-} from '@daymoon/domain';
-import { memo, useState } from 'react';
+import { fromMonthIndex, getMonth, MAX_DATE, MIN_DATE, toMonthIndex } from '@daymoon/domain';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SecondaryText } from '../../../components/SecondaryText.js';
 import { SwipePager } from '../../../components/SwipePager.js';
-import { GRID_MAX_FONT_SCALE } from '../../../constants/tokens.js';
-import { useClock } from '../../../contexts/ClockContext.js';
-import { formatDate } from '../../../i18n/format.js';
+import { WeekdayRow } from '../../../components/WeekdayRow.js';
 import { t } from '../../../i18n/index.js';
 import { GRID_PADDING } from './cellLayout.js';
 import { MonthPage } from './MonthPage.js';
 
 const WEEKDAY_ROW_HEIGHT = 30;
-
-const WeekdayRow = memo(function WeekdayRow() {
-  const { today, weekStart } = useClock();
-  const { startDate, endDate } = getWeekRange(today, weekStart);
-
-  return (
-    <View aria-hidden style={styles.weekdayRow}>
-      {listDates(startDate, endDate).map((date) => (
-        <SecondaryText
-          key={date}
-          variant="labelMedium"
-          maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
-          style={styles.weekday}
-        >
-          {formatDate(date, 'shortWeekday')}
-        </SecondaryText>
-      ))}
-    </View>
-  );
-});
 
 export function MonthView({ month, onChangeMonth }) {
   const estimatedHeight = useWindowDimensions().height * 0.6;
@@ -47,7 +16,7 @@ export function MonthView({ month, onChangeMonth }) {
 
   return (
     <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)} style={styles.fill}>
-      <WeekdayRow />
+      <WeekdayRow style={styles.weekdayRow} />
       <SwipePager
         index={toMonthIndex(month)}
         minIndex={toMonthIndex(getMonth(MIN_DATE))}
@@ -66,11 +35,5 @@ export function MonthView({ month, onChangeMonth }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  weekdayRow: {
-    height: WEEKDAY_ROW_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: GRID_PADDING,
-  },
-  weekday: { flex: 1, textAlign: 'center' },
+  weekdayRow: { height: WEEKDAY_ROW_HEIGHT, paddingHorizontal: GRID_PADDING },
 });
