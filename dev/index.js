@@ -12,6 +12,7 @@ import { BrowserDateTimeField } from './preview/BrowserDateTimeField.js';
 import { browserFileGateway } from './preview/browserFileGateway.js';
 import { createBrowserNetworkStatus } from './preview/createBrowserNetworkStatus.js';
 import { createBrowserSocialAuth } from './preview/createBrowserSocialAuth.js';
+import { suppressClickAfterDrag } from './preview/suppressClickAfterDrag.js';
 import { seedPrivateRecordsOnSignIn } from './seed/seedPrivateRecords.js';
 
 const adapters = {
@@ -37,5 +38,6 @@ function Root() {
 // react-native-web logs an error for each listener, and every sheet adds one.
 BackHandler.addEventListener = () => ({ remove() {} });
 
+suppressClickAfterDrag();
 seedPrivateRecordsOnSignIn(getServices(adapters).session);
 registerRootComponent(Root);

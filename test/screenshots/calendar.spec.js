@@ -1,4 +1,12 @@
-import { pressControls, registerUniqueAccount, rejectStorageWrites, test } from '../browser/fixtures.js';
+import { expect } from '@playwright/test';
+
+import {
+  getControl,
+  pressControls,
+  registerUniqueAccount,
+  rejectStorageWrites,
+  test,
+} from '../browser/fixtures.js';
 import { CROWDED_RECORDS, SIX_WEEK_RECORDS, TYPICAL_RECORDS } from './calendarRecords.js';
 import { captureScreen } from './captureScreen.js';
 
@@ -36,6 +44,18 @@ test('month and week', async ({ openApp }) => {
   await captureScreen(page, 'calendar-week', 'Dinner');
   await pressControls(page, 'Next week', 'Next week');
   await captureScreen(page, 'calendar-week-all-day', 'Cabin with Sam');
+});
+
+test('swiping', async ({ openApp }) => {
+  const page = await openApp({ records: SIX_WEEK_RECORDS });
+  for (const dayLabel of ['Sunday 17 January', 'Sunday 14 February', 'Sunday 14 March']) {
+    await getControl(page, dayLabel).hover();
+    await page.mouse.down();
+    await page.mouse.move(30, 300, { steps: 20 });
+    await page.mouse.up();
+  }
+  await captureScreen(page, 'calendar-month-swiped', /^Apr\w* 2027/);
+  await expect(getControl(page, 'Monday 12 April')).toBeInViewport();
 });
 
 test('day detail', async ({ openApp }) => {
