@@ -27,4 +27,4 @@ function createProject(platform) {
   };
 }
 
-export default { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+export default { projects: ['ios', 'android'].map(createProject), maxWorkers: '100%', testTimeout: 120_000 };
