@@ -1,4 +1,6 @@
 import { getOccurrenceKey } from '@daymoon/domain';
+import { dequal } from 'dequal';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
 
@@ -10,8 +12,17 @@ import { t } from '../../i18n/index.js';
 
 const MAX_MARK_COUNT = 2;
 
-/** Selected shifts fill the whole day. Other shifts and time off are small badges, unless the day is flagged. */
-export function ShiftDay({ selectedShifts, existingOccurrences, templatesById, ...dayProps }) {
+/**
+ * Selected shifts fill the whole day. Other shifts and time off are small badges, unless the day is flagged.
+ * The props are compared by value, so that a tap renders only the days that it changes.
+ */
+export const ShiftDay = memo(function ShiftDay({
+  selectedShifts,
+  existingOccurrences,
+  templatesById,
+  onPressDate,
+  ...dayProps
+}) {
   const theme = useTheme();
   const { describeOccurrence } = useShiftText();
   const getAppearance = (occurrence) => getWorkAppearance(theme, occurrence, templatesById);
@@ -28,7 +39,13 @@ export function ShiftDay({ selectedShifts, existingOccurrences, templatesById, .
   ].join(', ');
 
   return (
-    <MiniDay description={description} backgroundColor={backgroundColor} textColor={textColor} {...dayProps}>
+    <MiniDay
+      description={description}
+      backgroundColor={backgroundColor}
+      textColor={textColor}
+      onPress={onPressDate && (() => onPressDate(dayProps.date))}
+      {...dayProps}
+    >
       <View style={styles.marks}>
         {markedShifts.map((shift) => (
           <Icon key={shift.startMs} source={getAppearance(shift).icon} size={13} color={textColor} />
@@ -43,7 +60,7 @@ export function ShiftDay({ selectedShifts, existingOccurrences, templatesById, .
       </View>
     </MiniDay>
   );
-}
+}, dequal);
 
 function OccurrenceBadge({ appearance: { icon, backgroundColor, textColor }, isWide }) {
   const { colors } = useTheme();

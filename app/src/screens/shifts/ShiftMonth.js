@@ -1,4 +1,5 @@
 import { getOccurrenceSpan, getZonedDate, isWorkOccurrence } from '@daymoon/domain';
+import useLatestCallback from 'use-latest-callback';
 
 import { MiniMonth } from '../../components/MiniMonth.js';
 import { useClock } from '../../contexts/ClockContext.js';
@@ -24,6 +25,7 @@ export function ShiftMonth({
   const { timeZone } = useClock();
   const workOccurrences = occurrences.filter(isWorkOccurrence);
   const templatesById = new Map(templates.map((template) => [template.id, template]));
+  const pressDate = useLatestCallback((date) => onPressDate(date));
 
   function renderDay(date) {
     const isMarked = (occurrence) => isMarkedOnDate(occurrence, date, timeZone);
@@ -36,7 +38,7 @@ export function ShiftMonth({
         templatesById={templatesById}
         isSelected={onPressDate && dayShifts.length > 0}
         isFlagged={conflicts.some(({ shift }) => isMarked(shift))}
-        onPress={onPressDate && (() => onPressDate(date))}
+        onPressDate={onPressDate && pressDate}
       />
     );
   }
