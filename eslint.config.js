@@ -63,9 +63,16 @@ const MISSING_HERMES_PROPERTIES = [
   ].map((property) => ({ object: 'Intl', property })),
 ].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
 
-const MISSING_HERMES_GLOBALS = ['Temporal', 'crypto', 'Buffer', 'document', 'localStorage', 'DOMParser'].map(
-  (name) => ({ name, message: HERMES_MESSAGE }),
-);
+const MISSING_HERMES_GLOBALS = ['Temporal', 'crypto', 'localStorage', 'WebAssembly'].map((name) => ({
+  name,
+  message: HERMES_MESSAGE,
+}));
+
+/** Expo's configuration declares the globals of a browser, which a device does not have. */
+function omitBrowserGlobals(config) {
+  if (!('window' in (config.languageOptions?.globals ?? {}))) return config;
+  return { ...config, languageOptions: { globals: { process: 'readonly' } } };
+}
 
 function restrictImports(files, paths) {
   const patterns = [{ group: ['node:*'], message: 'This code runs on Hermes.' }];
@@ -75,9 +82,9 @@ function restrictImports(files, paths) {
 export default defineConfig([
   globalIgnores(['.output', '**/.expo', 'app/android', 'app/ios']),
   js.configs.recommended,
-  expoConfig,
+  expoConfig.map(omitBrowserGlobals),
   {
-    languageOptions: { ecmaVersion: 'latest' },
+    languageOptions: { ecmaVersion: 'latest', globals: globals['shared-node-browser'] },
     rules: {
       eqeqeq: 'error',
       'import/named': 'error',
@@ -89,6 +96,10 @@ export default defineConfig([
   {
     files: ['*.js', 'bench/**', 'dev/**', 'server/**', 'test/**', ...TEST_FILES],
     languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['dev/index.js', 'dev/preview/**', 'test/{browser,e2e,screenshots}/**'],
+    languageOptions: { globals: globals.browser },
   },
   {
     files: ['app/**/*.test.js', 'test/acceptance/**', 'test/app/**', 'bench/screens/**'],

@@ -17,6 +17,8 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/app', '<rootDir>/test/acceptance'],
     testMatch: ['**/*.test.js'],
+    // Global look-ups are slow in Jest's sandbox.
+    sandboxInjectedGlobals: ['Math'],
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/app/setup.js'],
     transformIgnorePatterns: [

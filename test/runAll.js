@@ -1,17 +1,18 @@
-// `npm test`: checks the prerequisites, then runs each test layer and stops at the first failure.
-import { spawnSync } from 'node:child_process';
+// `npm test`: checks the prerequisites, then runs every test layer, two at a time.
+import concurrently from 'concurrently';
 
 import { findChromium } from '../dev/findChromium.js';
 import { getDatabaseUrl, queryMaintenanceDatabase } from '../dev/server/database.js';
 
+// The slowest steps start first.
 const STEPS = [
-  { script: 'lint' },
-  { script: 'test:domain', environment: { TZ: 'UTC' } },
-  { script: 'test:domain', environment: { TZ: 'Pacific/Chatham' } },
-  { script: 'test:server' },
-  { script: 'test:app' },
-  { script: 'test:build' },
-  { script: 'test:e2e' },
+  { command: 'npm:test:build' },
+  { command: 'npm:test:app' },
+  { command: 'npm:lint' },
+  { command: 'npm:test:e2e' },
+  { command: 'npm:test:server' },
+  { command: 'npm:test:domain', name: 'test:domain in UTC', env: { TZ: 'UTC' } },
+  { command: 'npm:test:domain', name: 'test:domain in Chatham', env: { TZ: 'Pacific/Chatham' } },
 ];
 
 try {
@@ -22,13 +23,9 @@ try {
   process.exit(1);
 }
 
-for (const { script, environment } of STEPS) {
-  console.time(script);
-  const { status } = spawnSync(`npm run ${script}`, {
-    shell: true,
-    stdio: 'inherit',
-    env: { ...process.env, ...environment },
-  });
-  console.timeEnd(script);
-  if (status !== 0) process.exit(status ?? 1);
+try {
+  await concurrently(STEPS, { maxProcesses: 2, timings: true }).result;
+} catch {
+  // The table of timings has already named the failed steps.
+  process.exitCode = 1;
 }

@@ -34,6 +34,9 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
   return encodingModule;
 });
 
+// React records a stack trace for each element, which is slow with Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 3000 });
 
 beforeEach(() => {
