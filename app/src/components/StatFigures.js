@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { CONTROL_MAX_FONT_SCALE, SPACING } from '../constants/tokens.js';
+import { useIsNarrowScreen } from '../screens/calendar/useTextWidth.js';
 import { SecondaryText } from './SecondaryText.js';
 
 /** A row of large figures. `figures` is `[{ label, value, unit?, detail? }]`; `detail` follows the label. */
@@ -16,6 +17,7 @@ export function StatFigures({ figures }) {
 }
 
 function Figure({ label, value, unit, detail }) {
+  const valueVariant = useIsNarrowScreen() ? 'headlineSmall' : 'headlineMedium';
   const valueText = unit ? `${value} ${unit}` : String(value);
 
   return (
@@ -26,7 +28,7 @@ function Figure({ label, value, unit, detail }) {
       style={styles.figure}
     >
       <View style={styles.valueRow}>
-        <Text variant="headlineMedium" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
+        <Text variant={valueVariant} maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
           {value}
         </Text>
         {unit ? (

@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { Button } from '../../components/Button.js';
+import { DeleteButton } from '../../components/DeleteButton.js';
 import { IconTile } from '../../components/IconTile.js';
 import { Notice } from '../../components/Notice.js';
 import { OptionRow } from '../../components/OptionRow.js';
@@ -73,14 +74,7 @@ export function DeleteCategoryButton({
 
   return (
     <>
-      <Button
-        mode="outlined"
-        icon="trash-can-outline"
-        isDestructive
-        onPress={contentsText ? openSheet : confirmEmptyDeletion}
-      >
-        {label}
-      </Button>
+      <DeleteButton onPress={contentsText ? openSheet : confirmEmptyDeletion}>{label}</DeleteButton>
       <Sheet
         isVisible={sheetState === 'open'}
         title={title}

@@ -3,6 +3,7 @@ import { useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button.js';
+import { DeleteButton } from '../../components/DeleteButton.js';
 import { EditorScreen } from '../../components/EditorScreen.js';
 import { NoteField } from '../../components/NoteField.js';
 import { Notice } from '../../components/Notice.js';
@@ -68,17 +69,14 @@ export function EventForm({ heading, draftForm, typeSelector, occurrence, onSave
           >
             {t('editor.duplicate')}
           </Button>
-          <Button
-            mode="outlined"
-            icon="trash-can-outline"
-            isDestructive
+          <DeleteButton
             accessibilityLabel={t('editor.deleteEvent')}
             disabled={isFinishing}
             onPress={() => finishEditing(onDelete)}
             style={styles.action}
           >
             {t('common.delete')}
-          </Button>
+          </DeleteButton>
         </View>
       )}
     </EditorScreen>

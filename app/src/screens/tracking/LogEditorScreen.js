@@ -1,7 +1,7 @@
 import { createDeleteChange } from '@daymoon/domain';
 import { useFormState } from 'react-hook-form';
 
-import { Button } from '../../components/Button.js';
+import { DeleteButton } from '../../components/DeleteButton.js';
 import { EditorScreen } from '../../components/EditorScreen.js';
 import { useFeedback } from '../../contexts/FeedbackContext.js';
 import { useCommit } from '../../hooks/useCommit.js';
@@ -48,15 +48,9 @@ export function LogEditorScreen({
       {renderTypeChips?.(isDirty)}
       {children}
       {storedLogKey && (
-        <Button
-          mode="outlined"
-          icon="trash-can-outline"
-          isDestructive
-          disabled={isFinishing}
-          onPress={() => finishEditing(deleteLog)}
-        >
+        <DeleteButton disabled={isFinishing} onPress={() => finishEditing(deleteLog)}>
           {t('tracking.entry.delete')}
-        </Button>
+        </DeleteButton>
       )}
     </EditorScreen>
   );

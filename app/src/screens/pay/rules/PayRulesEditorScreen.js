@@ -2,7 +2,7 @@ import { createPayFormSchema, createPutChange, getWeekRange, toPayFormValues } f
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { Button } from '../../../components/Button.js';
+import { DeleteButton } from '../../../components/DeleteButton.js';
 import { EditorScreen } from '../../../components/EditorScreen.js';
 import { Footnote } from '../../../components/Footnote.js';
 import { MissingRecordScreen } from '../../../components/MissingRecordScreen.js';
@@ -53,15 +53,9 @@ function PayRulesEditor({ calendar }) {
       <OvertimeFields control={control} />
       <Footnote icon="information-outline">{t('pay.rules.holidayHint')}</Footnote>
       {calendar.payRules && (
-        <Button
-          mode="outlined"
-          icon="trash-can-outline"
-          isDestructive
-          disabled={isFinishing}
-          onPress={() => storePayRules(null, t('pay.rules.removed'))}
-        >
+        <DeleteButton disabled={isFinishing} onPress={() => storePayRules(null, t('pay.rules.removed'))}>
           {t('pay.rules.remove')}
-        </Button>
+        </DeleteButton>
       )}
     </EditorScreen>
   );

@@ -11,7 +11,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { Button } from '../../../components/Button.js';
+import { DeleteButton } from '../../../components/DeleteButton.js';
 import { EditorScreen } from '../../../components/EditorScreen.js';
 import { Footnote } from '../../../components/Footnote.js';
 import { MissingRecordScreen } from '../../../components/MissingRecordScreen.js';
@@ -75,15 +75,9 @@ function TimeOffEditor({ title, occurrence, initialValues }) {
       <NoteField control={control} name="noteText" />
       <Footnote icon="account-multiple-outline">{t('pay.timeOff.privacy')}</Footnote>
       {occurrence && (
-        <Button
-          mode="outlined"
-          icon="trash-can-outline"
-          isDestructive
-          disabled={isFinishing}
-          onPress={() => finishEditing(deleteTimeOff)}
-        >
+        <DeleteButton disabled={isFinishing} onPress={() => finishEditing(deleteTimeOff)}>
           {t('pay.timeOff.delete')}
-        </Button>
+        </DeleteButton>
       )}
     </EditorScreen>
   );

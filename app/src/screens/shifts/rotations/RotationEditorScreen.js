@@ -9,9 +9,9 @@ import {
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { Button } from '../../../components/Button.js';
 import { CalendarField } from '../../../components/CalendarField.js';
 import { Chip, ChipGroup } from '../../../components/Chip.js';
+import { DeleteButton } from '../../../components/DeleteButton.js';
 import { EditorScreen } from '../../../components/EditorScreen.js';
 import { MissingRecordScreen } from '../../../components/MissingRecordScreen.js';
 import { RowGroup } from '../../../components/Section.js';
@@ -104,15 +104,12 @@ export function RotationEditorScreen({ route }) {
         />
       </RowGroup>
       {rotationId && (
-        <Button
-          mode="outlined"
-          icon="trash-can-outline"
-          isDestructive
+        <DeleteButton
           disabled={isFinishing}
           onPress={() => finishEditing(() => deleteRotation(previousRotation))}
         >
           {t('shifts.rotation.delete')}
-        </Button>
+        </DeleteButton>
       )}
     </EditorScreen>
   );

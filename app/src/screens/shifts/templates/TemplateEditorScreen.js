@@ -2,7 +2,7 @@ import { getCalendarIdForType } from '@daymoon/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { Button } from '../../../components/Button.js';
+import { DeleteButton } from '../../../components/DeleteButton.js';
 import { EditorScreen } from '../../../components/EditorScreen.js';
 import { MissingRecordScreen } from '../../../components/MissingRecordScreen.js';
 import { useRecord, useRecords } from '../../../contexts/StoreContext.js';
@@ -41,15 +41,9 @@ export function TemplateEditorScreen({ route }) {
     <EditorScreen title={title} isSaveDisabled={isFinishing} onSave={form.handleSubmit(saveTemplate)}>
       <TemplateFields form={form} />
       {templateId && (
-        <Button
-          mode="outlined"
-          icon="trash-can-outline"
-          isDestructive
-          disabled={isFinishing}
-          onPress={() => finishEditing(() => deleteTemplate(template))}
-        >
+        <DeleteButton disabled={isFinishing} onPress={() => finishEditing(() => deleteTemplate(template))}>
           {t('shifts.template.delete')}
-        </Button>
+        </DeleteButton>
       )}
     </EditorScreen>
   );
