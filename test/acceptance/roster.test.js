@@ -1,7 +1,7 @@
 import { addDaysToDate } from '@daymoon/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, getControl, pressControl } from '../app/interactions.js';
+import { advanceTime, enterText, getControl, pressControl, pressControls } from '../app/interactions.js';
 import { renderApp } from '../app/renderApp.js';
 import { buildShift } from '../support/records.js';
 import { buildCodeGrid } from '../support/rosterFiles.js';
@@ -59,6 +59,21 @@ describe('Import', () => {
     await pressControl('Close');
 
     expect(listEventTitles(app)).toEqual([]);
+  });
+
+  test('stores the events in a calendar created from the preview', async () => {
+    const app = await renderApp();
+    await chooseFile(app, { text: LIST_TEXT });
+
+    await pressControls('Calendar', 'Add a calendar');
+    await enterText('Name', 'Library');
+    await pressControls('Save', 'Import');
+
+    const { id: calendarId } = app
+      .getStore()
+      .getRecords('calendars')
+      .find(({ name }) => name === 'Library');
+    expect(app.getStore().getRecords('events')).toMatchObject([{ calendarId }, { calendarId }]);
   });
 
   test('stores the events in the chosen calendar', async () => {

@@ -1,4 +1,5 @@
 import { useRecords } from '../contexts/StoreContext.js';
+import { useRecordCreation } from '../hooks/useRecordCreation.js';
 import { useActiveOutgoingShares } from '../hooks/useShares.js';
 import { t } from '../i18n/index.js';
 import { CalendarTile } from './CalendarTile.js';
@@ -8,6 +9,7 @@ import { SelectRow } from './SelectRow.js';
 export function CalendarField({ value, onChange }) {
   const calendars = useRecords('calendars');
   const shares = useActiveOutgoingShares();
+  const openCalendarEditor = useRecordCreation('calendars');
 
   function describeAudience(calendarId) {
     const count = shares.filter((share) => share.calendarId === calendarId).length;
@@ -22,6 +24,10 @@ export function CalendarField({ value, onChange }) {
       placeholder={t('common.calendarField.deleted')}
       value={value}
       onChange={onChange}
+      addAction={{
+        label: t('categories.calendars.add'),
+        onPress: () => openCalendarEditor(({ id }) => onChange(id)),
+      }}
       options={calendars.map(({ id, name, color }) => ({
         value: id,
         title: name,

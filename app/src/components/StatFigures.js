@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { CONTROL_MAX_FONT_SCALE, SPACING } from '../constants/tokens.js';
-import { useIsNarrowScreen } from '../screens/calendar/useTextWidth.js';
+import { useIsNarrowScreen } from '../hooks/useTextWidth.js';
 import { SecondaryText } from './SecondaryText.js';
 
 /** A row of large figures. `figures` is `[{ label, value, unit?, detail? }]`; `detail` follows the label. */

@@ -12,10 +12,10 @@ import {
   PRESSED_OPACITY,
   SPACING,
 } from '../../constants/tokens.js';
+import { useIsNarrowScreen } from '../../hooks/useTextWidth.js';
 import { formatDate } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { MonthPickerSheet } from './MonthPickerSheet.js';
-import { useIsNarrowScreen } from './useTextWidth.js';
 
 function MonthTitle({ month, onPress }) {
   const { colors } = useTheme();

@@ -8,10 +8,10 @@ import { ScreenHeader } from '../../../components/ScreenHeader.js';
 import { SwipePager } from '../../../components/SwipePager.js';
 import { SPACING } from '../../../constants/tokens.js';
 import { useClock } from '../../../contexts/ClockContext.js';
+import { useTextWidth } from '../../../hooks/useTextWidth.js';
 import { formatDate, formatShortDate } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
 import { useRouteDate } from '../useRouteDate.js';
-import { useTextWidth } from '../useTextWidth.js';
 import { DayPage } from './DayPage.js';
 
 const HEADER_BUTTONS_WIDTH = 188;

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { useIsNarrowScreen } from '../useTextWidth.js';
+import { useIsNarrowScreen } from '../../../hooks/useTextWidth.js';
 import { getCellLayout, GRID_PADDING } from './cellLayout.js';
 import { DayCell } from './DayCell.js';
 import { EventBars } from './EventBars.js';

@@ -3,7 +3,7 @@ import { Text, TouchableRipple } from 'react-native-paper';
 
 import { SecondaryText } from '../../../components/SecondaryText.js';
 import { GRID_MAX_FONT_SCALE, SPACING } from '../../../constants/tokens.js';
-import { useIsNarrowScreen } from '../useTextWidth.js';
+import { useIsNarrowScreen } from '../../../hooks/useTextWidth.js';
 
 /** The content of the card under the month. A long `name` is truncated, so that `countdown` stays visible. */
 export function SummaryButton({ tile, name, countdown, details, onPress }) {

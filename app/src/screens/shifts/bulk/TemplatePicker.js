@@ -10,15 +10,15 @@ import {
   RADIUS,
   SPACING,
 } from '../../../constants/tokens.js';
+import { useRecordCreation } from '../../../hooks/useRecordCreation.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
 import { t } from '../../../i18n/index.js';
-import { useTemplateCreation } from '../templates/useTemplateCreation.js';
 
 /** A scrolling row of template cards, followed by a button that creates one. */
 export function TemplatePicker({ templates, selectedTemplate, onSelect }) {
   const { colors } = useTheme();
   const scrollViewRef = useRef(null);
-  const openTemplateEditor = useTemplateCreation();
+  const openTemplateEditor = useRecordCreation('shiftTemplates');
 
   function selectNewTemplate(template) {
     onSelect(template);

@@ -8,10 +8,10 @@ import { OptionRow } from '../../../components/OptionRow.js';
 import { Sheet } from '../../../components/Sheet.js';
 import { Stepper } from '../../../components/Stepper.js';
 import { useClock } from '../../../contexts/ClockContext.js';
+import { useRecordCreation } from '../../../hooks/useRecordCreation.js';
 import { formatShortDate, joinDetails } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
 import { TemplateRow } from '../templates/TemplateRow.js';
-import { useTemplateCreation } from '../templates/useTemplateCreation.js';
 
 /**
  * Picks the template of `selection.dayCount` pattern days from `selection.index`. `onSelect` receives
@@ -28,7 +28,7 @@ export function PatternDaySheet({
 }) {
   const { colors } = useTheme();
   const { today } = useClock();
-  const openTemplateEditor = useTemplateCreation();
+  const openTemplateEditor = useRecordCreation('shiftTemplates');
   const { shiftTemplateIds, firstDate, calendarId } = rotation;
   const { index, dayCount } = selection;
   const title = joinDetails([

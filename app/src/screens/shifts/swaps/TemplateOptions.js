@@ -2,16 +2,16 @@ import { createTemplateSwap } from '@daymoon/domain';
 
 import { AddRow } from '../../../components/AddRow.js';
 import { useRecords } from '../../../contexts/StoreContext.js';
+import { useRecordCreation } from '../../../hooks/useRecordCreation.js';
 import { t } from '../../../i18n/index.js';
 import { TemplateRow } from '../templates/TemplateRow.js';
-import { useTemplateCreation } from '../templates/useTemplateCreation.js';
 import { useShiftSwap } from './useShiftSwap.js';
 
 /** `onSelect` receives the function that saves the choice. */
 export function TemplateOptions({ occurrence, onSelect }) {
   const templates = useRecords('shiftTemplates');
   const saveSwap = useShiftSwap(occurrence);
-  const openTemplateEditor = useTemplateCreation();
+  const openTemplateEditor = useRecordCreation('shiftTemplates');
   const createSwap = (template) => createTemplateSwap(occurrence, template, templates);
   const applyTemplate = (template) =>
     saveSwap(createSwap(template), t('shifts.swap.changed', { label: template.label }));
