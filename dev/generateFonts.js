@@ -15,9 +15,11 @@ const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'app/assets/fonts');
 const LAYOUT_FEATURES = ['calt', 'ccmp', 'kern', 'locl', 'mark', 'mkmk', 'tnum'];
 
 const CODE_POINT_RANGES = {
-  latin: [0x20, 0x24f],
+  latin: [0x20, 0x17f],
+  vietnameseHorns: [0x1a0, 0x1b0],
+  romanianCommas: [0x218, 0x21b],
   combiningMarks: [0x300, 0x36f],
-  latinAdditional: [0x1e00, 0x1eff],
+  vietnameseTones: [0x1ea0, 0x1ef9],
   punctuation: [0x2000, 0x206f],
   currencies: [0x20a0, 0x20cf],
   minusSign: [0x2212, 0x2212],

@@ -1,4 +1,5 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+// Paper's Babel plugin has no mapping for `MD3DarkTheme`, so importing it would bundle every component.
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 
 import { DARK_COLORS, FONT_FAMILIES, LIGHT_COLORS } from './tokens.js';
 
@@ -28,10 +29,11 @@ const fonts = configureFonts({
   },
 });
 
-function createTheme(baseTheme, colors, cardShadow) {
+function createTheme({ dark, colors, cardShadow }) {
   const { surface } = colors;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark,
     fonts,
     cardShadow,
     colors: {
@@ -55,5 +57,13 @@ function createTheme(baseTheme, colors, cardShadow) {
   };
 }
 
-export const lightTheme = createTheme(MD3LightTheme, LIGHT_COLORS, '0 1px 4px rgba(26, 38, 56, 0.13)');
-export const darkTheme = createTheme(MD3DarkTheme, DARK_COLORS, '0 1px 3px rgba(0, 0, 0, 0.4)');
+export const lightTheme = createTheme({
+  dark: false,
+  colors: LIGHT_COLORS,
+  cardShadow: '0 1px 4px rgba(26, 38, 56, 0.13)',
+});
+export const darkTheme = createTheme({
+  dark: true,
+  colors: DARK_COLORS,
+  cardShadow: '0 1px 3px rgba(0, 0, 0, 0.4)',
+});
