@@ -2,7 +2,6 @@ import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform, Share } from 'react-native';
 
 import { createFakeKeyValueStorage } from '../../dev/fakes/createFakeKeyValueStorage.js';
-import { API_URL } from '../app/createTestAdapters.js';
 import { advanceTime, enterText, getControl, pressControl, pressControls } from '../app/interactions.js';
 import { renderApp } from '../app/renderApp.js';
 import { createFakeApi } from '../fakeApi/createFakeApi.js';
@@ -17,7 +16,6 @@ const SHIFT = buildShift({ title: 'Ward 7' });
 const RECORDS = { events: [SHIFT], ...buildPrivateRecords(SHIFT) };
 
 let fakeApi;
-let server;
 let account;
 
 const getStoredText = ({ adapters }) => Object.values(adapters.keyValueStorage.getValues()).join();
@@ -43,8 +41,7 @@ async function openAccountScreen() {
 
 beforeEach(async () => {
   fakeApi = createFakeApi();
-  server = { fetch: fakeApi.fetch, apiUrl: API_URL };
-  account = await registerAccount(server, 'Alex');
+  account = await registerAccount(fakeApi, 'Alex');
 });
 
 describe('sign-in', () => {
@@ -123,16 +120,16 @@ describe('sign-in', () => {
   });
 
   test('signed-out data is uploaded only after the user has seen the shared calendars and agreed', async () => {
-    await createAcceptedShares(account, await registerAccount(server, 'Sam'));
+    await createAcceptedShares(account, await registerAccount(fakeApi, 'Sam'));
     await renderApp({ records: RECORDS, fakeApi });
     await pressControls('Settings', 'Sign in');
     await submitSignIn();
     expect(screen.getByText('“Work” is shared with Sam.')).toBeOnTheScreen();
-    expect(await listServerEventTitles(server, account.user.email)).toEqual([]);
+    expect(await listServerEventTitles(fakeApi, account.user.email)).toEqual([]);
 
     await pressControl('Add to my account');
 
-    expect(await listServerEventTitles(server, account.user.email)).toEqual(['Ward 7']);
+    expect(await listServerEventTitles(fakeApi, account.user.email)).toEqual(['Ward 7']);
   });
 });
 
@@ -150,7 +147,7 @@ describe('after status 401', () => {
   });
 
   test("another account's sign-in offers to export the data that it will hide", async () => {
-    await registerAccount(server, 'Sam');
+    await registerAccount(fakeApi, 'Sam');
     fakeApi.revokeAllTokens();
     const app = await renderApp({ account, records: RECORDS, fakeApi });
     await submitSignIn('sam@example.com');

@@ -3,7 +3,6 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { getCalendars } from 'expo-localization';
 
-import { API_URL } from '../app/createTestAdapters.js';
 import { advanceTime, getControl, pressControl, pressControls, setAppState } from '../app/interactions.js';
 import { layOutPager, swipePager } from '../app/pager.js';
 import { renderApp } from '../app/renderApp.js';
@@ -89,7 +88,7 @@ describe('the month', () => {
 
   test('the empty state waits for the first sync of an account', async () => {
     const fakeApi = createFakeApi();
-    const account = await registerAccount({ fetch: fakeApi.fetch, apiUrl: API_URL }, 'Alex');
+    const account = await registerAccount(fakeApi, 'Alex');
     const fetch = jest.fn().mockRejectedValue(new Error('fetch failed: the network is unreachable'));
     const { services } = await renderApp({ account, adapterOverrides: { fetch } });
     expect(getControl('Calendar not loaded yet')).toBeOnTheScreen();

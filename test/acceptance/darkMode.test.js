@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { DARK_COLORS, LIGHT_COLORS, SWATCHES } from '../../app/src/constants/tokens.js';
 import { generateRecords } from '../../bench/generateRecords.js';
-import { API_URL } from '../app/createTestAdapters.js';
 import { pressControl, pressControls } from '../app/interactions.js';
 import { renderApp } from '../app/renderApp.js';
 import { createFakeApi } from '../fakeApi/createFakeApi.js';
@@ -28,8 +27,8 @@ function listRenderedValues() {
 
 async function renderDarkApp() {
   const fakeApi = createFakeApi();
-  const owner = await registerAccount({ fetch: fakeApi.fetch, apiUrl: API_URL }, 'Sam');
-  const account = await registerAccount({ fetch: fakeApi.fetch, apiUrl: API_URL }, 'Alex');
+  const owner = await registerAccount(fakeApi, 'Sam');
+  const account = await registerAccount(fakeApi, 'Alex');
   await createAcceptedShares(owner, account, { events: [buildShift()] });
   const app = await renderApp({ account, fakeApi, records: generateRecords({ yearCount: 0.4, seed: 1 }) });
   await pressControls('Settings', 'Dark');

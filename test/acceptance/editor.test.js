@@ -1,6 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { API_URL } from '../app/createTestAdapters.js';
 import {
   advanceTime,
   enterText,
@@ -222,9 +221,8 @@ describe('types and calendars', () => {
 
   test('deleting a calendar says who will see the events that it moves', async () => {
     const fakeApi = createFakeApi();
-    const server = { fetch: fakeApi.fetch, apiUrl: API_URL };
-    const account = await registerAccount(server, 'Alex');
-    await createAcceptedShares(account, await registerAccount(server, 'Sam'));
+    const account = await registerAccount(fakeApi, 'Alex');
+    await createAcceptedShares(account, await registerAccount(fakeApi, 'Sam'));
     const app = await renderApp({ account, fakeApi, records: { events: [buildEvent()] } });
     await pressControls('Settings', 'Types and calendars', /^Personal, Default/, 'Delete calendar');
 

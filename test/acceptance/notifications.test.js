@@ -2,7 +2,6 @@ import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createFakePushGateway } from '../../dev/fakes/createFakePushGateway.js';
-import { API_URL } from '../app/createTestAdapters.js';
 import {
   advanceTime,
   getControl,
@@ -92,8 +91,8 @@ test('tapping the cycle insight opens the Period card', async () => {
 
 test('tapping a share update opens the shared calendar from a cold start', async () => {
   const fakeApi = createFakeApi();
-  const owner = await registerAccount({ fetch: fakeApi.fetch, apiUrl: API_URL }, 'Sam');
-  const account = await registerAccount({ fetch: fakeApi.fetch, apiUrl: API_URL }, 'Alex');
+  const owner = await registerAccount(fakeApi, 'Sam');
+  const account = await registerAccount(fakeApi, 'Alex');
   await createInvite(owner, account.user.email);
   const { adapters, services, unmount } = await renderApp({ account, fakeApi });
   const { keyValueStorage, pushGateway } = adapters;

@@ -2,7 +2,6 @@ import { act, screen } from '@testing-library/react-native';
 import { millisecondsInWeek } from 'date-fns/constants';
 import { Share } from 'react-native';
 
-import { API_URL } from '../app/createTestAdapters.js';
 import {
   advanceTime,
   enterText,
@@ -29,7 +28,7 @@ let fakeApi;
 let owner;
 let recipient;
 
-const registerUser = (name) => registerAccount({ fetch: fakeApi.fetch, apiUrl: API_URL }, name);
+const registerUser = (name) => registerAccount(fakeApi, name);
 const listServerShares = async (account) => (await account.api.request('GET', '/sync')).shares;
 const getStoredText = ({ adapters }) => Object.values(adapters.keyValueStorage.getValues()).join();
 const listPlanLabels = () =>

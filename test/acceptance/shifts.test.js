@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { formatDate } from '../../app/src/i18n/format.js';
 import {
   advanceTime,
   enterText,
@@ -12,6 +11,7 @@ import {
 } from '../app/interactions.js';
 import { renderApp } from '../app/renderApp.js';
 import { TODAY } from '../support/clock.js';
+import { listJanuaryLabels } from '../support/labels.js';
 import { buildShift } from '../support/records.js';
 import {
   buildRotationRecords,
@@ -30,7 +30,6 @@ let app;
 const getRecords = (collection) => app.getStore().getRecords(collection);
 const formatStoredShifts = (startDate, dayCount) =>
   formatShiftInitials(getRecords('events'), startDate, dayCount);
-const listJanuaryLabels = (days) => days.map((day) => formatDate(`2027-01-${day}`, 'weekdayDayMonth'));
 
 /** Launches the app on Calendar and presses each of `labels` once. */
 async function launchAndPress(labels, records) {

@@ -1,7 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createFakeKeyValueStorage } from '../../dev/fakes/createFakeKeyValueStorage.js';
-import { API_URL } from '../app/createTestAdapters.js';
 import { advanceTime, enterText, getControl, pressControl, pressControls } from '../app/interactions.js';
 import { launchDevice } from '../app/launchDevice.js';
 import { renderApp } from '../app/renderApp.js';
@@ -16,7 +15,6 @@ const SHIFT = buildShift({ title: 'Ward 7' });
 const RECORDS = { events: [SHIFT], ...buildPrivateRecords(SHIFT) };
 
 let fakeApi;
-let server;
 let account;
 
 async function setOnline({ adapters }, isOnline) {
@@ -31,8 +29,7 @@ function chooseBackupFile({ adapters }, text) {
 
 beforeEach(async () => {
   fakeApi = createFakeApi();
-  server = { fetch: fakeApi.fetch, apiUrl: API_URL };
-  account = await registerAccount(server, 'Alex');
+  account = await registerAccount(fakeApi, 'Alex');
 });
 
 test('check 11: an offline edit reaches the server and a second device', async () => {
@@ -48,7 +45,7 @@ test('check 11: an offline edit reaches the server and a second device', async (
 
   await setOnline(app, true);
 
-  expect(await listServerEventTitles(server, account.user.email)).toEqual(['Ward 9']);
+  expect(await listServerEventTitles(fakeApi, account.user.email)).toEqual(['Ward 9']);
   app.unmount();
   await renderApp({ keyValueStorage: secondDevice.storage, fakeApi });
   await pressControl('Friday 8 January');
@@ -90,7 +87,7 @@ test('an export restores notes on a new device', async () => {
 });
 
 test('Restore names the shared calendars that it would change, before it changes them', async () => {
-  await createAcceptedShares(account, await registerAccount(server, 'Sam'), {
+  await createAcceptedShares(account, await registerAccount(fakeApi, 'Sam'), {
     calendarIds: ['work', 'habits'],
   });
   const app = await renderApp({ account, fakeApi });

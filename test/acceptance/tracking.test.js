@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { API_URL } from '../app/createTestAdapters.js';
 import {
   advanceTime,
   enterText,
@@ -147,7 +146,7 @@ describe('a habit', () => {
 
 test('no request during signed-in use of tracking carries a log, symptom or note', async () => {
   const fakeApi = createFakeApi();
-  const account = await registerAccount({ fetch: fakeApi.fetch, apiUrl: API_URL }, 'Alex');
+  const account = await registerAccount(fakeApi, 'Alex');
   const fetchSpy = jest.spyOn(fakeApi, 'fetch');
   const { adapters } = await renderApp({ account, fakeApi, records: { eventTypes: [buildHabit()] } });
 

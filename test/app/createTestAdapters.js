@@ -4,8 +4,7 @@ import { createFakeFileGateway } from '../../dev/fakes/createFakeFileGateway.js'
 import { createFakePushGateway } from '../../dev/fakes/createFakePushGateway.js';
 import { createFakeSocialAuth } from '../../dev/fakes/createFakeSocialAuth.js';
 import { createFakeTokenStorage } from '../../dev/fakes/createFakeTokenStorage.js';
-
-export const API_URL = 'https://api.test';
+import { API_URL } from '../fakeApi/createFakeApi.js';
 
 /** Requests fail without `fakeApi`, and after `networkStatus.updateState({ isOnline: false })`. */
 export function createTestAdapters({ keyValueStorage, fakeApi }) {

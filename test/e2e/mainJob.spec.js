@@ -1,14 +1,10 @@
 import { expect } from '@playwright/test';
 
-import { formatDate } from '../../app/src/i18n/format.js';
 import { createUniqueEmail, fillFields, getControl, pressControls, test } from '../browser/fixtures.js';
 import { PASSWORD } from '../support/accounts.js';
+import { listJanuaryLabels } from '../support/labels.js';
 
 const NOTE_TEXT = 'Covering for Jo';
-
-function listJanuaryLabels(days) {
-  return days.map((day) => formatDate(`2027-01-${String(day).padStart(2, '0')}`, 'weekdayDayMonth'));
-}
 
 /** Registers on a new device. `requestTexts` collects the URL and body of each of its requests. */
 async function registerUser(openApp, name) {

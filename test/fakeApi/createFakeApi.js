@@ -14,6 +14,8 @@ import { createFakeDatabase } from './createFakeDatabase.js';
 import { createShareRoutes } from './shareRoutes.js';
 import { createSyncRoutes } from './syncRoutes.js';
 
+export const API_URL = 'https://api.test';
+
 function matchRoute(routes, method, pathname) {
   for (const [pattern, route] of Object.entries(routes)) {
     const match = new RegExp(`^${pattern.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`).exec(`${method} ${pathname}`);
@@ -96,6 +98,7 @@ export function createFakeApi() {
   }
 
   return {
+    apiUrl: API_URL,
     fetch,
     requests,
     revokeAllTokens: () => database.sessionsByToken.clear(),

@@ -1,5 +1,6 @@
 import {
   createUniqueEmail,
+  fillFields,
   getControl,
   pressControls,
   registerUniqueAccount,
@@ -18,10 +19,6 @@ const PROVIDERS = [
 ];
 
 const stallRequests = (page, urlPattern) => page.route(urlPattern, () => {});
-
-async function fillFields(page, textsByLabel) {
-  for (const [label, text] of Object.entries(textsByLabel)) await getControl(page, label).fill(text);
-}
 
 /** Answers the next pull with 1,000 of 2,400 records, and never answers the following request. */
 async function stallPullAfterFirstPage(page) {

@@ -2,7 +2,7 @@ import { serializeBackup } from '../../app/src/services/backup/backupFile.js';
 import { readRecords } from '../../app/src/services/backup/mergeRecords.js';
 import { NOW, TIME_ZONE, TODAY } from './clock.js';
 import { openTestStore } from './openTestStore.js';
-import { createTestId } from './records.js';
+import { buildShift, createTestId } from './records.js';
 
 /** Every record of `buildPrivateRecords` contains this text, so that a test can search for a leak. */
 export const PRIVATE_TEXT = 'Locker code 4471';
@@ -27,3 +27,10 @@ export function buildPickedFile(text) {
   const bytes = new TextEncoder().encode(text);
   return { size: bytes.length, bytes };
 }
+
+export const SAMPLE_SHIFT = buildShift({ title: 'Ward 7' });
+const PRIVATE_RECORDS = buildPrivateRecords(SAMPLE_SHIFT);
+export const SAMPLE_RECORDS = { events: [SAMPLE_SHIFT], ...PRIVATE_RECORDS };
+
+/** Matches `SAMPLE_RECORDS` after a store has set their `updatedAt`. */
+export const EXPECTED_SAMPLE_RECORDS = { events: [{ title: 'Ward 7' }], ...PRIVATE_RECORDS };

@@ -1,17 +1,16 @@
 // The fixtures were written by version 1 and must never change. If a test fails, add a migration.
 import { createFakeKeyValueStorage } from '../../../dev/fakes/createFakeKeyValueStorage.js';
 import { createFakeTokenStorage } from '../../../dev/fakes/createFakeTokenStorage.js';
-import { API_URL } from '../../../test/app/createTestAdapters.js';
 import { launchDevice } from '../../../test/app/launchDevice.js';
 import { createFakeApi } from '../../../test/fakeApi/createFakeApi.js';
-import backupV1 from '../../../test/fixtures/backup-v1.json';
-import deviceStorageV1 from '../../../test/fixtures/device-storage-v1.json';
 import { registerAccount } from '../../../test/support/accounts.js';
 import { buildPickedFile } from '../../../test/support/backups.js';
 import { parseBackup } from './backup/backupFile.js';
 import { mergeRecords, readRecords } from './backup/mergeRecords.js';
 import { COLLECTIONS, SCHEMAS_BY_COLLECTION } from './store/collections.js';
 import { listQueuedEntries, listRejectedEntries } from './sync/syncState.js';
+import backupV1 from '../../../test/fixtures/backup-v1.json';
+import deviceStorageV1 from '../../../test/fixtures/device-storage-v1.json';
 
 describe('backup-v1.json', () => {
   function restoreFixture({ getStore }) {
@@ -28,7 +27,7 @@ describe('backup-v1.json', () => {
 
   test('restores records that the server accepts', async () => {
     const fakeApi = createFakeApi();
-    const account = await registerAccount({ fetch: fakeApi.fetch, apiUrl: API_URL }, 'Alex');
+    const account = await registerAccount(fakeApi, 'Alex');
     const device = await launchDevice({ account, fakeApi });
     await restoreFixture(device);
 

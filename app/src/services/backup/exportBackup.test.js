@@ -1,8 +1,13 @@
-import { API_URL } from '../../../../test/app/createTestAdapters.js';
 import { launchDevice } from '../../../../test/app/launchDevice.js';
 import { createFakeApi } from '../../../../test/fakeApi/createFakeApi.js';
 import { listServerEventTitles, registerAccount } from '../../../../test/support/accounts.js';
-import { buildPickedFile, buildPrivateRecords, PRIVATE_TEXT } from '../../../../test/support/backups.js';
+import {
+  buildPickedFile,
+  EXPECTED_SAMPLE_RECORDS,
+  PRIVATE_TEXT,
+  SAMPLE_RECORDS,
+  SAMPLE_SHIFT,
+} from '../../../../test/support/backups.js';
 import { TODAY } from '../../../../test/support/clock.js';
 import { buildEvent, buildShift } from '../../../../test/support/records.js';
 import { createAcceptedShares, createInvite, uploadRecords } from '../../../../test/support/shares.js';
@@ -10,13 +15,7 @@ import { parseBackup } from './backupFile.js';
 import { exportBackup, LAST_EXPORT_DATE_ID } from './exportBackup.js';
 import { mergeRecords, readRecords } from './mergeRecords.js';
 
-const SHIFT = buildShift({ title: 'Ward 7' });
-const PRIVATE_RECORDS = buildPrivateRecords(SHIFT);
-const RECORDS = { events: [SHIFT], ...PRIVATE_RECORDS };
-const EXPECTED_RECORDS = { events: [{ title: 'Ward 7' }], ...PRIVATE_RECORDS };
-
 let fakeApi;
-let server;
 let account;
 let device;
 
@@ -29,9 +28,8 @@ async function exportText() {
 
 beforeEach(async () => {
   fakeApi = createFakeApi();
-  server = { fetch: fakeApi.fetch, apiUrl: API_URL };
-  account = await registerAccount(server, 'Alex');
-  device = await launchDevice({ account, records: RECORDS, fakeApi });
+  account = await registerAccount(fakeApi, 'Alex');
+  device = await launchDevice({ account, records: SAMPLE_RECORDS, fakeApi });
 });
 
 describe('the file', () => {
@@ -39,27 +37,36 @@ describe('the file', () => {
     expect(JSON.parse(await exportText())).toMatchObject({
       format: 'daymoon-backup',
       version: 1,
-      records: EXPECTED_RECORDS,
+      records: EXPECTED_SAMPLE_RECORDS,
       serverExport: { user: account.user },
     });
   });
 
   test('holds all records when signed out', async () => {
-    device = await launchDevice({ records: RECORDS });
+    device = await launchDevice({ records: SAMPLE_RECORDS });
 
-    expect(JSON.parse(await exportText())).toMatchObject({ records: EXPECTED_RECORDS, serverExport: null });
+    expect(JSON.parse(await exportText())).toMatchObject({
+      records: EXPECTED_SAMPLE_RECORDS,
+      serverExport: null,
+    });
   });
 
   test('holds all records when offline', async () => {
     device.adapters.networkStatus.updateState({ isOnline: false });
 
-    expect(JSON.parse(await exportText())).toMatchObject({ records: EXPECTED_RECORDS, serverExport: null });
+    expect(JSON.parse(await exportText())).toMatchObject({
+      records: EXPECTED_SAMPLE_RECORDS,
+      serverExport: null,
+    });
   });
 
   test('holds all records when the server rejects the token', async () => {
     fakeApi.revokeAllTokens();
 
-    expect(JSON.parse(await exportText())).toMatchObject({ records: EXPECTED_RECORDS, serverExport: null });
+    expect(JSON.parse(await exportText())).toMatchObject({
+      records: EXPECTED_SAMPLE_RECORDS,
+      serverExport: null,
+    });
   });
 
   test('holds the events that the device has not pulled', async () => {
@@ -73,7 +80,7 @@ describe('the file', () => {
 
   test("holds a queued edit instead of the server's older copy", async () => {
     await device.sync.requestSync();
-    await device.editRecord('events', SHIFT.id, { title: 'Ward 9' });
+    await device.editRecord('events', SAMPLE_SHIFT.id, { title: 'Ward 9' });
 
     expect(JSON.parse(await exportText()).records.events).toMatchObject([{ title: 'Ward 9' }]);
   });
@@ -89,7 +96,7 @@ describe('the file', () => {
   });
 
   test("holds no event of another owner's calendar", async () => {
-    const owner = await registerAccount(server, 'Sam');
+    const owner = await registerAccount(fakeApi, 'Sam');
     await createAcceptedShares(owner, account, { events: [buildShift({ title: 'Office' })] });
     await device.sync.requestSync();
 
@@ -149,7 +156,7 @@ describe('restoring the file into another account', () => {
   beforeEach(async () => {
     await createInvite(account, 'kim@example.com');
     await device.sync.requestSync();
-    otherDevice = await launchDevice({ account: await registerAccount(server, 'Sam'), fakeApi });
+    otherDevice = await launchDevice({ account: await registerAccount(fakeApi, 'Sam'), fakeApi });
     await mergeRecords(otherDevice.getStore(), parseBackup(buildPickedFile(await exportText())).records);
     await otherDevice.sync.requestSync();
   });
@@ -159,7 +166,7 @@ describe('restoring the file into another account', () => {
   });
 
   test('uploads the events to that account', async () => {
-    expect(await listServerEventTitles(server, 'sam@example.com')).toEqual(['Ward 7']);
+    expect(await listServerEventTitles(fakeApi, 'sam@example.com')).toEqual(['Ward 7']);
   });
 
   test('uploads no note or health log', () => {

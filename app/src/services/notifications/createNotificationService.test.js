@@ -1,6 +1,6 @@
 import { addDaysToDate, BUILT_IN_RECORDS, createDeleteChange, createPutChange } from '@daymoon/domain';
 
-import { API_URL, createTestAdapters } from '../../../../test/app/createTestAdapters.js';
+import { createTestAdapters } from '../../../../test/app/createTestAdapters.js';
 import { createFakeApi } from '../../../../test/fakeApi/createFakeApi.js';
 import { registerAccount } from '../../../../test/support/accounts.js';
 import { createDeviceStorage } from '../../../../test/support/deviceStorage.js';
@@ -30,8 +30,8 @@ async function startServices(settings, { permissionStatus = 'granted' } = {}) {
 
 beforeEach(async () => {
   fakeApi = createFakeApi();
-  owner = await registerAccount({ fetch: fakeApi.fetch, apiUrl: API_URL }, 'Sam');
-  recipient = await registerAccount({ fetch: fakeApi.fetch, apiUrl: API_URL }, 'Alex');
+  owner = await registerAccount(fakeApi, 'Sam');
+  recipient = await registerAccount(fakeApi, 'Alex');
 });
 
 describe('scheduled notifications', () => {

@@ -1,4 +1,3 @@
-import { API_URL } from '../../../../test/app/createTestAdapters.js';
 import { launchDevice } from '../../../../test/app/launchDevice.js';
 import { createFakeApi } from '../../../../test/fakeApi/createFakeApi.js';
 import { PASSWORD, registerAccount } from '../../../../test/support/accounts.js';
@@ -28,7 +27,7 @@ function requestGoogleSignIn(claims) {
 beforeEach(async () => {
   fakeApi = createFakeApi();
   fakeApi.setProviders(['google']);
-  account = await registerAccount({ fetch: fakeApi.fetch, apiUrl: API_URL }, 'Alex');
+  account = await registerAccount(fakeApi, 'Alex');
   device = await launchDevice({ account, records: { events: [SHIFT], ...PRIVATE_RECORDS }, fakeApi });
 });
 

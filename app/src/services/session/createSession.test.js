@@ -1,23 +1,20 @@
 import { createFakeKeyValueStorage } from '../../../../dev/fakes/createFakeKeyValueStorage.js';
 import { createFakeTokenStorage } from '../../../../dev/fakes/createFakeTokenStorage.js';
-import { API_URL } from '../../../../test/app/createTestAdapters.js';
 import { launchDevice } from '../../../../test/app/launchDevice.js';
 import { createFakeApi } from '../../../../test/fakeApi/createFakeApi.js';
 import { listServerEventTitles, PASSWORD, registerAccount } from '../../../../test/support/accounts.js';
-import { buildPrivateRecords, PRIVATE_TEXT } from '../../../../test/support/backups.js';
+import {
+  EXPECTED_SAMPLE_RECORDS,
+  PRIVATE_TEXT,
+  SAMPLE_RECORDS,
+  SAMPLE_SHIFT,
+} from '../../../../test/support/backups.js';
 import { createDeviceStorage } from '../../../../test/support/deviceStorage.js';
-import { buildShift } from '../../../../test/support/records.js';
 import { createAcceptedShares } from '../../../../test/support/shares.js';
 import { readRecords } from '../backup/mergeRecords.js';
 import { requestPasswordSignIn } from './accountRequests.js';
 
-const SHIFT = buildShift({ title: 'Ward 7' });
-const PRIVATE_RECORDS = buildPrivateRecords(SHIFT);
-const RECORDS = { events: [SHIFT], ...PRIVATE_RECORDS };
-const EXPECTED_RECORDS = { events: [{ title: 'Ward 7' }], ...PRIVATE_RECORDS };
-
 let fakeApi;
-let server;
 let account;
 let device;
 
@@ -32,9 +29,8 @@ function expireToken() {
 
 beforeEach(async () => {
   fakeApi = createFakeApi();
-  server = { fetch: fakeApi.fetch, apiUrl: API_URL };
-  account = await registerAccount(server, 'Alex');
-  device = await launchDevice({ account, records: RECORDS, fakeApi });
+  account = await registerAccount(fakeApi, 'Alex');
+  device = await launchDevice({ account, records: SAMPLE_RECORDS, fakeApi });
 });
 
 describe('launch', () => {
@@ -79,7 +75,7 @@ describe('launch', () => {
     getToken.mockRestore();
     await device.sync.requestSync();
 
-    expect(await listServerEventTitles(server, account.user.email)).toEqual(['Ward 7']);
+    expect(await listServerEventTitles(fakeApi, account.user.email)).toEqual(['Ward 7']);
   });
 
   test('a corrupt session is a load error that changes no stored value', async () => {
@@ -106,17 +102,17 @@ describe('status 401', () => {
 
     device = await device.restartApp();
 
-    expect(readRecords(device.getStore())).toMatchObject(EXPECTED_RECORDS);
+    expect(readRecords(device.getStore())).toMatchObject(EXPECTED_SAMPLE_RECORDS);
   });
 
   test('an edit made without a token uploads after the next sign-in', async () => {
     await expireToken();
-    await device.editRecord('events', SHIFT.id, { title: 'Ward 9' });
+    await device.editRecord('events', SAMPLE_SHIFT.id, { title: 'Ward 9' });
 
     await device.session.signIn(await requestSignIn());
     await device.sync.requestSync();
 
-    expect(await listServerEventTitles(server, account.user.email)).toEqual(['Ward 9']);
+    expect(await listServerEventTitles(fakeApi, account.user.email)).toEqual(['Ward 9']);
   });
 
   test("a previous token's rejection does not end the current session", async () => {
@@ -145,7 +141,7 @@ describe('signOut', () => {
 
     await device.session.signIn(await requestSignIn());
 
-    expect(readRecords(device.getStore())).toMatchObject(EXPECTED_RECORDS);
+    expect(readRecords(device.getStore())).toMatchObject(EXPECTED_SAMPLE_RECORDS);
   });
 
   test('revokes the token on the server', async () => {
@@ -164,7 +160,7 @@ describe('signOut', () => {
   });
 
   test('"erase" leaves nothing of the account in storage', async () => {
-    await createAcceptedShares(await registerAccount(server, 'Sam'), account);
+    await createAcceptedShares(await registerAccount(fakeApi, 'Sam'), account);
     await device.sync.requestSync();
 
     await device.session.signOut({ dataAction: 'erase' });
@@ -189,7 +185,7 @@ describe('signOut', () => {
 
   test.each([
     ['the next launch', () => device.restartApp()],
-    ["another account's sign-in", async () => device.session.signIn(await registerAccount(server, 'Sam'))],
+    ["another account's sign-in", async () => device.session.signIn(await registerAccount(fakeApi, 'Sam'))],
   ])('a failed erase is completed by %s', async (_name, runAction) => {
     jest.spyOn(device.storage, 'multiRemove').mockRejectedValueOnce(new Error('disk I/O error'));
     await device.session.signOut({ dataAction: 'erase' });
@@ -206,7 +202,7 @@ describe('signOut', () => {
     device = await device.restartApp();
 
     expect(device.session.getState().user).toBeNull();
-    expect(readRecords(device.getStore())).toMatchObject(EXPECTED_RECORDS);
+    expect(readRecords(device.getStore())).toMatchObject(EXPECTED_SAMPLE_RECORDS);
   });
 });
 
@@ -218,7 +214,7 @@ describe.each([
     await device.editRecord('calendars', 'work', { name: 'Ward 7' });
     await endSession();
     fakeApi.requests.length = 0;
-    await device.session.signIn(await registerAccount(server, 'Sam'), { shouldAddSignedOutData: true });
+    await device.session.signIn(await registerAccount(fakeApi, 'Sam'), { shouldAddSignedOutData: true });
     await device.sync.requestSync();
   });
 
@@ -259,31 +255,33 @@ describe('a crash at any storage write', () => {
       session.signOut({ dataAction: 'detach' }),
     );
 
-    for (const { getStore } of devices) expect(readRecords(getStore())).toMatchObject(EXPECTED_RECORDS);
+    for (const { getStore } of devices)
+      expect(readRecords(getStore())).toMatchObject(EXPECTED_SAMPLE_RECORDS);
     expect(devices.at(-1).session.getState().user).toBeNull();
   });
 
   test('of adding signed-out data loses no record', async () => {
-    const storage = await createDeviceStorage({ records: RECORDS });
+    const storage = await createDeviceStorage({ records: SAMPLE_RECORDS });
 
     const devices = await restartAfterEachWrite(storage.getValues(), (session) =>
       session.signIn(account, { shouldAddSignedOutData: true }),
     );
 
-    for (const { getStore } of devices) expect(readRecords(getStore())).toMatchObject(EXPECTED_RECORDS);
+    for (const { getStore } of devices)
+      expect(readRecords(getStore())).toMatchObject(EXPECTED_SAMPLE_RECORDS);
     expect(devices.at(-1).session.getState().user).toEqual(account.user);
   });
 
   test("of an account switch never uploads one account's records with the other's token", async () => {
     await expireToken();
-    const secondAccount = await registerAccount(server, 'Sam');
+    const secondAccount = await registerAccount(fakeApi, 'Sam');
 
     const devices = await restartAfterEachWrite(device.storage.getValues(), (session) =>
       session.signIn(secondAccount),
     );
     for (const { sync } of devices) await sync.requestSync();
 
-    expect(await listServerEventTitles(server, secondAccount.user.email)).toEqual([]);
+    expect(await listServerEventTitles(fakeApi, secondAccount.user.email)).toEqual([]);
     expect(devices.at(-1).session.getState().user).toEqual(secondAccount.user);
   });
 });

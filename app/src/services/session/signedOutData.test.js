@@ -1,4 +1,3 @@
-import { API_URL } from '../../../../test/app/createTestAdapters.js';
 import { launchDevice } from '../../../../test/app/launchDevice.js';
 import { createFakeApi } from '../../../../test/fakeApi/createFakeApi.js';
 import { listServerEventTitles, registerAccount } from '../../../../test/support/accounts.js';
@@ -16,7 +15,6 @@ const SHIFT = buildShift({ title: 'Ward 7' });
 const PRIVATE_RECORDS = buildPrivateRecords(SHIFT);
 
 let fakeApi;
-let server;
 let account;
 let device;
 
@@ -29,8 +27,7 @@ async function signInAndSync({ shouldAddSignedOutData = true } = {}) {
 
 beforeEach(async () => {
   fakeApi = createFakeApi();
-  server = { fetch: fakeApi.fetch, apiUrl: API_URL };
-  account = await registerAccount(server, 'Alex');
+  account = await registerAccount(fakeApi, 'Alex');
   device = await launchDevice({ records: { events: [SHIFT], ...PRIVATE_RECORDS }, fakeApi });
 });
 
@@ -54,7 +51,7 @@ describe('findSignedOutData', () => {
   });
 
   test('lists only the pending and accepted outgoing shares', async () => {
-    const otherAccount = await registerAccount(server, 'Sam');
+    const otherAccount = await registerAccount(fakeApi, 'Sam');
     await createAcceptedShares(account, otherAccount);
     await createAcceptedShares(otherAccount, account);
     await createInvite(account, 'kim@example.com', { calendarIds: ['personal'] });
@@ -74,7 +71,7 @@ describe('keeping the data separate', () => {
   beforeEach(() => signInAndSync({ shouldAddSignedOutData: false }));
 
   test('uploads none of it', async () => {
-    expect(await listServerEventTitles(server, account.user.email)).toEqual([]);
+    expect(await listServerEventTitles(fakeApi, account.user.email)).toEqual([]);
   });
 
   test('shows it again after the sign-out', async () => {
@@ -90,7 +87,7 @@ describe('adding the data', () => {
 
     await signInAndSync();
 
-    expect(await listServerEventTitles(server, account.user.email)).toEqual(['Dentist', 'Ward 7']);
+    expect(await listServerEventTitles(fakeApi, account.user.email)).toEqual(['Dentist', 'Ward 7']);
   });
 
   test('moves notes and health logs without uploading them', async () => {
@@ -105,7 +102,7 @@ describe('adding the data', () => {
 
     await device.session.signOut();
 
-    expect(await device.session.findSignedOutData(await registerAccount(server, 'Sam'))).toBeNull();
+    expect(await device.session.findSignedOutData(await registerAccount(fakeApi, 'Sam'))).toBeNull();
   });
 
   test('changes nothing visible when the server is unreachable', async () => {
@@ -154,7 +151,7 @@ describe('adding the data', () => {
 
     await signInAndSync();
 
-    expect(await listServerEventTitles(server, account.user.email)).toEqual(['Ward 7']);
+    expect(await listServerEventTitles(fakeApi, account.user.email)).toEqual(['Ward 7']);
   });
 
   test.each([

@@ -1,6 +1,6 @@
 import { millisecondsInWeek } from 'date-fns/constants';
 
-import { API_URL, createTestAdapters } from '../../../../test/app/createTestAdapters.js';
+import { createTestAdapters } from '../../../../test/app/createTestAdapters.js';
 import { createFakeApi } from '../../../../test/fakeApi/createFakeApi.js';
 import { registerAccount } from '../../../../test/support/accounts.js';
 import { createDeviceStorage } from '../../../../test/support/deviceStorage.js';
@@ -53,9 +53,8 @@ function failSharedRequests(status) {
 
 beforeEach(async () => {
   fakeApi = createFakeApi();
-  const server = { fetch: fakeApi.fetch, apiUrl: API_URL };
-  owner = await registerAccount(server, 'Sam');
-  recipient = await registerAccount(server, 'Alex');
+  owner = await registerAccount(fakeApi, 'Sam');
+  recipient = await registerAccount(fakeApi, 'Alex');
   const events = ['2027-01-15', '2027-02-15'].map((date) => buildShift({ date, title: SHIFT_TITLE }));
   [share] = await createAcceptedShares(owner, recipient, { events });
   keyValueStorage = await createDeviceStorage({ account: recipient });
@@ -158,7 +157,7 @@ test('signing out removes the cache from memory and storage', async () => {
 });
 
 test("signing in to another account removes the previous account's cache", async () => {
-  const otherAccount = await registerAccount({ fetch: fakeApi.fetch, apiUrl: API_URL }, 'Robin');
+  const otherAccount = await registerAccount(fakeApi, 'Robin');
 
   await services.session.signIn(otherAccount);
   await runSync();
